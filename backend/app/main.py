@@ -1,0 +1,52 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+
+from app.config import Settings, SmtpSettings
+from app.database import create_engine, create_session_factory
+from app.error_handlers import register_error_handlers
+from app.middleware import BodyLimitErrorMiddleware, DefaultHeadersMiddleware
+from app.routes import api_router
+from app.services.mail import Mailer
+
+MAX_BODY_BYTES = 128 * 1024
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Builds the routes and middleware, which is all that the OpenAPI document depends on."""
+    app = FastAPI(
+        title="Ringside",
+        version="1.0.0",
+        lifespan=run_lifespan,
+        docs_url=None,
+        redoc_url=None,
+        generate_unique_id_function=lambda route: route.name,
+    )
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(BodyLimitErrorMiddleware)
+    app.add_middleware(DefaultHeadersMiddleware)
+    register_error_handlers(app)
+    app.include_router(api_router)
+    return app
+
+
+def create_app(settings: Settings, *, mailer: Mailer) -> FastAPI:
+    app = create_api()
+    app.state.settings = settings
+    app.state.mailer = mailer
+    app.state.engine = create_engine(str(settings.database_url))
+    app.state.session_factory = create_session_factory(app.state.engine)
+    return app
+
+
+def create_production_app() -> FastAPI:
+    """The entry point of `uvicorn --factory`. Raises when a required setting is missing."""
+    return create_app(Settings(), mailer=Mailer(SmtpSettings()))

@@ -1,0 +1,14 @@
+from datetime import datetime
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.models.base import Base
+
+
+class RateLimitWindow(Base):
+    __tablename__ = "rate_limit_windows"
+
+    limit_name: Mapped[str] = mapped_column(primary_key=True)
+    subject: Mapped[str] = mapped_column(primary_key=True)
+    request_count: Mapped[int]
+    expires_at: Mapped[datetime]

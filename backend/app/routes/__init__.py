@@ -1,0 +1,14 @@
+from fastapi import APIRouter
+
+from app.routes import account, auth, health
+from app.schemas.base import ErrorResponse
+
+api_router = APIRouter(
+    responses={
+        "4XX": {"model": ErrorResponse, "description": "Refused request"},
+        "5XX": {"model": ErrorResponse, "description": "Server failure"},
+    }
+)
+api_router.include_router(health.router)
+api_router.include_router(auth.router)
+api_router.include_router(account.router)

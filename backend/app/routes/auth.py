@@ -1,0 +1,42 @@
+from fastapi import APIRouter
+
+from app.dependencies import AppMailer, AppSettings, ClientAddress, CurrentToken, DatabaseSession
+from app.schemas.auth import CodeRequest, CodeVerificationRequest, SessionResponse
+from app.services.accounts import get_or_create_account
+from app.services.one_time_codes import SIGN_IN, redeem_code, send_code
+from app.services.tokens import issue_token, renew_token, revoke_token
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+@router.post("/code", status_code=204)
+async def request_code(
+    body: CodeRequest,
+    session: DatabaseSession,
+    settings: AppSettings,
+    mailer: AppMailer,
+    client_address: ClientAddress,
+) -> None:
+    await send_code(
+        session, settings, mailer, email=body.email, purpose=SIGN_IN, client_address=client_address
+    )
+
+
+@router.post("/verify")
+async def verify_code(
+    body: CodeVerificationRequest, session: DatabaseSession, settings: AppSettings
+) -> SessionResponse:
+    await redeem_code(session, settings, email=body.email, purpose=SIGN_IN, code=body.code)
+    account = await get_or_create_account(session, email=body.email)
+    token = issue_token(session, settings, account_id=account.id)
+    return SessionResponse(token=token, account=account)
+
+
+@router.post("/renew")
+async def renew_session(token: CurrentToken, settings: AppSettings) -> SessionResponse:
+    return SessionResponse(token=renew_token(settings, token=token), account=token.account)
+
+
+@router.delete("/session", status_code=204)
+async def end_session(token: CurrentToken, session: DatabaseSession) -> None:
+    await revoke_token(session, token=token)

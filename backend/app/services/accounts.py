@@ -1,0 +1,35 @@
+from datetime import UTC, datetime
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.errors import ApiError
+from app.models.account import Account, Role
+
+
+class AlreadyRegisteredError(ApiError):
+    status_code = 409
+    code = "already_registered"
+
+
+async def get_or_create_account(session: AsyncSession, *, email: str) -> Account:
+    await session.execute(insert(Account).values(email=email).on_conflict_do_nothing())
+    return (await session.scalars(select(Account).where(Account.email == email))).one()
+
+
+async def register_account(
+    session: AsyncSession, *, account: Account, display_name: str, role: Role
+) -> None:
+    """Repeating a registration with the same `role` changes nothing, so a client can retry."""
+    await session.refresh(account, with_for_update=True)
+    if account.role is None:
+        account.role = role
+        account.display_name = display_name
+        account.terms_accepted_at = datetime.now(UTC)
+    elif account.role is not role:
+        raise AlreadyRegisteredError(f"Account has role {account.role}, got {role}")
+
+
+async def rename_account(session: AsyncSession, *, account: Account, display_name: str) -> None:
+    account.display_name = display_name

@@ -1,0 +1,68 @@
+from datetime import UTC, datetime, timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager
+
+from app.config import Settings
+from app.errors import UnauthorizedError
+from app.models.account import AccessToken, Account
+
+ALGORITHM = "HS256"
+AUDIENCE = "ringside-app"
+TOKEN_LIFETIME = timedelta(days=90)
+
+SELECT_VALID_TOKEN = (
+    select(AccessToken)
+    .join(AccessToken.account)
+    .options(contains_eager(AccessToken.account))
+    .where(AccessToken.id == bindparam("token_id"), Account.suspended_at.is_(None))
+)
+
+
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)
+
+
+def renew_token(settings: Settings, *, token: AccessToken) -> str:
+    """Extends `token` by TOKEN_LIFETIME from now and returns its new JWT."""
+    token.expires_at = datetime.now(UTC) + TOKEN_LIFETIME
+    claims = {
+        "sub": str(token.account_id),
+        "jti": str(token.id),
+        "aud": AUDIENCE,
+        "exp": token.expires_at,
+    }
+    return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
+
+
+def issue_token(session: AsyncSession, settings: Settings, *, account_id: UUID) -> str:
+    token = AccessToken(id=uuid4(), account_id=account_id)
+    session.add(token)
+    return renew_token(settings, token=token)
+
+
+async def authenticate_token(
+    session: AsyncSession, settings: Settings, *, encoded_token: str
+) -> AccessToken:
+    try:
+        claims = jwt.decode(
+            encoded_token,
+            load_signing_key(settings),
+            algorithms=[ALGORITHM],
+            audience=AUDIENCE,
+            options={"require": ["sub", "jti", "exp"]},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("Bearer token is malformed or expired") from error
+
+    token = await session.scalar(SELECT_VALID_TOKEN, {"token_id": UUID(claims["jti"])})
+    if token is None:
+        raise UnauthorizedError("Bearer token is revoked")
+    return token
+
+
+async def revoke_token(session: AsyncSession, *, token: AccessToken) -> None:
+    await session.delete(token)

@@ -1,0 +1,101 @@
+from contextlib import AsyncExitStack
+from datetime import UTC, datetime
+from uuid import uuid4
+
+import pytest
+from httpx import ASGITransport, AsyncClient
+
+from app.config import Settings
+from app.main import create_app
+from app.models.account import Account, Role
+from app.models.base import Base
+from app.services.mail import Mailer
+from app.services.tokens import issue_token
+from dev.database import DatabaseUnreachableError, create_temporary_database
+from dev.inbox import run_inbox
+
+
+@pytest.fixture(scope="session")
+async def database_url():
+    try:
+        async with create_temporary_database() as url:
+            yield url
+    except DatabaseUnreachableError as error:
+        pytest.exit(str(error), returncode=1)
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return Settings(
+        database_url=database_url,
+        secret_key="test-secret-key-0123456789-0123456789",
+        upload_directory=tmp_path / "uploads",
+    )
+
+
+@pytest.fixture
+async def inbox():
+    async with run_inbox() as running_inbox:
+        yield running_inbox
+
+
+@pytest.fixture
+async def app(settings, inbox):
+    application = create_app(settings, mailer=Mailer(inbox.smtp_settings))
+    async with application.state.engine.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            await connection.execute(table.delete())
+    async with application.router.lifespan_context(application):
+        yield application
+
+
+@pytest.fixture
+def session_factory(app):
+    return app.state.session_factory
+
+
+@pytest.fixture
+def create_account(session_factory):
+    async def create(role=Role.MEMBER, display_name="Sam Rivera"):
+        account = Account(
+            email=f"{uuid4().hex}@example.com",
+            role=role,
+            display_name=display_name,
+            terms_accepted_at=datetime.now(UTC),
+        )
+        async with session_factory.begin() as session:
+            session.add(account)
+        return account
+
+    return create
+
+
+@pytest.fixture
+async def create_client(app, settings, session_factory):
+    """Returns a factory of HTTP clients; with an account, the client sends a real token."""
+    async with AsyncExitStack() as stack:
+
+        async def create(account=None):
+            client = AsyncClient(transport=ASGITransport(app), base_url="http://testserver")
+            if account is not None:
+                async with session_factory.begin() as session:
+                    token = issue_token(session, settings, account_id=account.id)
+                client.headers["Authorization"] = f"Bearer {token}"
+            return await stack.enter_async_context(client)
+
+        yield create
+
+
+@pytest.fixture
+async def client(create_client):
+    return await create_client()
+
+
+@pytest.fixture
+async def member(create_account):
+    return await create_account()
+
+
+@pytest.fixture
+async def member_client(create_client, member):
+    return await create_client(member)
