@@ -7,16 +7,23 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from app.config import Settings, SmtpSettings
 from app.database import create_engine, create_session_factory
 from app.error_handlers import register_error_handlers
+from app.jobs import start_scheduler
 from app.middleware import BodyLimitErrorMiddleware, DefaultHeadersMiddleware
 from app.routes import api_router
 from app.services.mail import Mailer
+from app.services.stores.factory import create_store_verifiers
+from app.services.stores.verifier import Verifiers
 
 MAX_BODY_BYTES = 128 * 1024
 
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    scheduler = start_scheduler(app.state)
     yield
+    scheduler.shutdown()
+    for verifier in app.state.verifiers.values():
+        await verifier.aclose()
     await app.state.engine.dispose()
 
 
@@ -38,10 +45,13 @@ def create_api() -> FastAPI:
     return app
 
 
-def create_app(settings: Settings, *, mailer: Mailer) -> FastAPI:
+def create_app(
+    settings: Settings, *, mailer: Mailer, verifiers: Verifiers | None = None
+) -> FastAPI:
     app = create_api()
     app.state.settings = settings
     app.state.mailer = mailer
+    app.state.verifiers = verifiers or {}
     app.state.engine = create_engine(str(settings.database_url))
     app.state.session_factory = create_session_factory(app.state.engine)
     return app
@@ -49,4 +59,4 @@ def create_app(settings: Settings, *, mailer: Mailer) -> FastAPI:
 
 def create_production_app() -> FastAPI:
     """The entry point of `uvicorn --factory`. Raises when a required setting is missing."""
-    return create_app(Settings(), mailer=Mailer(SmtpSettings()))
+    return create_app(Settings(), mailer=Mailer(SmtpSettings()), verifiers=create_store_verifiers())

@@ -24,6 +24,7 @@ from dev.database import (
     prepare_database,
 )
 from dev.inbox import Inbox, run_inbox
+from dev.purchases import create_fake_verifiers
 
 SECRET_KEY = "development-only-secret-key-0123456789"
 UPLOAD_DIRECTORY = Path(__file__).parents[1] / "uploads"
@@ -36,7 +37,9 @@ def create_dev_app(database_url: str, upload_directory: Path, inbox: Inbox) -> F
         upload_directory=upload_directory,
         code_requests_per_ip_per_hour=10_000,
     )
-    app = create_app(settings, mailer=Mailer(inbox.smtp_settings))
+    app = create_app(
+        settings, mailer=Mailer(inbox.smtp_settings), verifiers=create_fake_verifiers()
+    )
     app.state.inbox = inbox
     app.include_router(routes.router)
     app.add_middleware(

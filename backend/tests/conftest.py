@@ -13,6 +13,7 @@ from app.services.mail import Mailer
 from app.services.tokens import issue_token
 from dev.database import DatabaseUnreachableError, create_temporary_database
 from dev.inbox import run_inbox
+from dev.purchases import create_fake_verifiers, grant_premium
 
 
 @pytest.fixture(scope="session")
@@ -40,8 +41,13 @@ async def inbox():
 
 
 @pytest.fixture
-async def app(settings, inbox):
-    application = create_app(settings, mailer=Mailer(inbox.smtp_settings))
+def verifiers():
+    return create_fake_verifiers()
+
+
+@pytest.fixture
+async def app(settings, inbox, verifiers):
+    application = create_app(settings, mailer=Mailer(inbox.smtp_settings), verifiers=verifiers)
     async with application.state.engine.begin() as connection:
         for table in reversed(Base.metadata.sorted_tables):
             await connection.execute(table.delete())
@@ -99,3 +105,10 @@ async def member(create_account):
 @pytest.fixture
 async def member_client(create_client, member):
     return await create_client(member)
+
+
+@pytest.fixture
+async def premium_member_client(session_factory, member, member_client):
+    async with session_factory.begin() as session:
+        await grant_premium(session, account_id=member.id)
+    return member_client

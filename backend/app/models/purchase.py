@@ -22,7 +22,7 @@ class Purchase(Base):
     """A subscription as its store reported it at `checked_at`.
 
     `is_active` alone grants premium. Comparing `expires_at` with the clock would remove premium
-    whenever a store outage delays the news of a renewal.
+    whenever a store outage delays the confirmation of a renewal.
     """
 
     __tablename__ = "purchases"
@@ -40,3 +40,7 @@ class Purchase(Base):
     expires_at: Mapped[datetime]
     checked_at: Mapped[datetime]
     next_check_at: Mapped[datetime | None] = mapped_column(index=True)
+
+    def accepts_check(self, checked_at: datetime) -> bool:
+        """Store responses can arrive out of order; the request that began last decides."""
+        return not self.is_replaced and checked_at >= self.checked_at

@@ -1,11 +1,10 @@
-from uuid import UUID
-
 from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.errors import PremiumRequiredError
 from app.models.account import Account, Role
 from app.models.purchase import Purchase
+from app.schemas.entitlement import EntitlementResponse
 
 GRANTS_PREMIUM = (Purchase.account_id == bindparam("account_id")) & Purchase.is_active
 SELECT_HAS_PREMIUM = select(exists().where(GRANTS_PREMIUM))
@@ -14,9 +13,15 @@ SELECT_ACTIVE_PURCHASE = (
 )
 
 
-async def find_active_purchase(session: AsyncSession, *, account_id: UUID) -> Purchase | None:
-    """Returns the active purchase of `account_id` that expires last."""
-    return (await session.scalars(SELECT_ACTIVE_PURCHASE, {"account_id": account_id})).first()
+async def load_entitlement(session: AsyncSession, *, account: Account) -> EntitlementResponse:
+    purchase = await session.scalar(SELECT_ACTIVE_PURCHASE, {"account_id": account.id})
+    if purchase is None:
+        return EntitlementResponse(
+            premium=account.role is Role.TRAINER, product_id=None, expires_at=None, source=None
+        )
+    return EntitlementResponse(
+        premium=True, product_id=purchase.product_id, expires_at=purchase.expires_at, source="store"
+    )
 
 
 async def require_premium(session: AsyncSession, *, account: Account) -> None:
