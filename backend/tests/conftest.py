@@ -16,6 +16,11 @@ from dev.inbox import run_inbox
 from dev.purchases import create_fake_verifiers, grant_premium
 
 
+def pytest_configure(config):
+    # Apple's library passes its keys to PyJWT in a deprecated form.
+    config.addinivalue_line("filterwarnings", "ignore:Passing a key::appstoreserverlibrary")
+
+
 @pytest.fixture(scope="session")
 async def database_url():
     try:
@@ -32,6 +37,16 @@ def settings(database_url, tmp_path):
         secret_key="test-secret-key-0123456789-0123456789",
         upload_directory=tmp_path / "uploads",
     )
+
+
+@pytest.fixture
+def production_environment(monkeypatch, tmp_path, settings):
+    """Sets the required variables, in a working directory that has no .env file."""
+    monkeypatch.chdir(tmp_path)
+    monkeypatch.setenv("DATABASE_URL", str(settings.database_url))
+    monkeypatch.setenv("SECRET_KEY", settings.secret_key.get_secret_value())
+    monkeypatch.setenv("SMTP_HOST", "127.0.0.1")
+    monkeypatch.setenv("SMTP_SENDER", "hello@example.com")
 
 
 @pytest.fixture

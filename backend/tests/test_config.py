@@ -4,14 +4,7 @@ from pydantic import ValidationError
 from app.config import SmtpSettings
 from app.main import create_production_app
 
-
-@pytest.fixture(autouse=True)
-def set_production_environment(monkeypatch, tmp_path):
-    monkeypatch.chdir(tmp_path)
-    monkeypatch.setenv("DATABASE_URL", "postgresql://127.0.0.1/ringside")
-    monkeypatch.setenv("SECRET_KEY", "k" * 32)
-    monkeypatch.setenv("SMTP_HOST", "127.0.0.1")
-    monkeypatch.setenv("SMTP_SENDER", "hello@example.com")
+pytestmark = pytest.mark.usefixtures("production_environment")
 
 
 @pytest.mark.parametrize("name", ["DATABASE_URL", "SECRET_KEY", "SMTP_HOST"])

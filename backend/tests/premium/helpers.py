@@ -1,0 +1,38 @@
+from datetime import UTC, datetime, timedelta
+
+from httpx import ASGITransport, AsyncClient
+
+MONTHLY = "ringside.premium.monthly"
+YEARLY = "ringside.premium.yearly"
+START_TIME = datetime.now(UTC).replace(microsecond=0)
+YESTERDAY = START_TIME - timedelta(days=1)
+NEXT_MONTH = START_TIME + timedelta(days=30)
+NEXT_YEAR = START_TIME + timedelta(days=365)
+
+
+def connect_client(app):
+    return AsyncClient(transport=ASGITransport(app), base_url="http://testserver")
+
+
+def create_receipt(store, purchase_token):
+    return {"store": store, "productId": MONTHLY, "purchaseToken": purchase_token}
+
+
+async def post_receipt(client, receipt):
+    return await client.post("/entitlements/verify", json=receipt)
+
+
+async def get_entitlement(client):
+    return (await client.get("/entitlements")).json()
+
+
+async def has_premium(client):
+    return (await get_entitlement(client))["premium"]
+
+
+async def get_expiry(client):
+    return datetime.fromisoformat((await get_entitlement(client))["expiresAt"])
+
+
+def get_error(response):
+    return response.status_code, response.json().get("code")
