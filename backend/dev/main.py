@@ -16,7 +16,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from app.config import Settings
 from app.main import create_app
 from app.services.mail import Mailer
-from dev import routes
+from dev import coaching_routes, routes
 from dev.database import (
     DatabaseUnreachableError,
     create_temporary_database,
@@ -25,6 +25,7 @@ from dev.database import (
 )
 from dev.inbox import Inbox, run_inbox
 from dev.purchases import create_fake_verifiers
+from dev.seed import seed_database
 
 SECRET_KEY = "development-only-secret-key-0123456789"
 UPLOAD_DIRECTORY = Path(__file__).parents[1] / "uploads"
@@ -42,6 +43,7 @@ def create_dev_app(database_url: str, upload_directory: Path, inbox: Inbox) -> F
     )
     app.state.inbox = inbox
     app.include_router(routes.router)
+    app.include_router(coaching_routes.router)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",
@@ -62,6 +64,7 @@ async def serve_app(host: str, port: int, is_temporary: bool) -> None:
             await prepare_database(database_url)
         inbox = await stack.enter_async_context(run_inbox())
         app = create_dev_app(database_url, upload_directory, inbox)
+        await seed_database(app)
         # Uvicorn raises the signal again after its shutdown, which would cancel the clean-up.
         for signal_number in (signal.SIGINT, signal.SIGTERM):
             signal.signal(signal_number, signal.SIG_IGN)
