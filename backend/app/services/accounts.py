@@ -4,8 +4,12 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.errors import ApiError
+from app.errors import ApiError, NotFoundError
 from app.models.account import Account, Role
+from app.services.coaching.access import has_party
+from app.services.coaching.connections import end_connections
+from app.services.coaching.profiles import lock_profile, rename_trainer
+from app.services.tokens import revoke_account_tokens
 
 
 class AlreadyRegisteredError(ApiError):
@@ -31,5 +35,21 @@ async def register_account(
         raise AlreadyRegisteredError(f"Account has role {account.role}, got {role}")
 
 
+async def load_account(session: AsyncSession, *, email: str) -> Account:
+    account = await session.scalar(select(Account).where(Account.email == email.strip().lower()))
+    if account is None:
+        raise NotFoundError(f"No account has the email {email}")
+    return account
+
+
 async def rename_account(session: AsyncSession, *, account: Account, display_name: str) -> None:
-    account.display_name = display_name
+    if account.role is Role.TRAINER:
+        rename_trainer(await lock_profile(session, account=account), display_name)
+    else:
+        account.display_name = display_name
+
+
+async def suspend_account(session: AsyncSession, *, account: Account) -> None:
+    account.suspended_at = datetime.now(UTC)
+    await revoke_account_tokens(session, account_id=account.id)
+    await end_connections(session, has_party(account.id))

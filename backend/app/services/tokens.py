@@ -1,14 +1,16 @@
+from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
 from app.config import Settings
 from app.errors import UnauthorizedError
 from app.models.account import AccessToken, Account
+from app.services.events import close_sockets
 
 ALGORITHM = "HS256"
 AUDIENCE = "ringside-app"
@@ -20,6 +22,12 @@ SELECT_VALID_TOKEN = (
     .options(contains_eager(AccessToken.account))
     .where(AccessToken.id == bindparam("token_id"), Account.suspended_at.is_(None))
 )
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    account_id: UUID
+    token_id: UUID
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
@@ -44,9 +52,8 @@ def issue_token(session: AsyncSession, settings: Settings, *, account_id: UUID) 
     return renew_token(settings, token=token)
 
 
-async def authenticate_token(
-    session: AsyncSession, settings: Settings, *, encoded_token: str
-) -> AccessToken:
+def decode_token(settings: Settings, *, encoded_token: str) -> TokenClaims:
+    """Checks the signature and the expiry, but not revocation."""
     try:
         claims = jwt.decode(
             encoded_token,
@@ -57,8 +64,14 @@ async def authenticate_token(
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("Bearer token is malformed or expired") from error
+    return TokenClaims(account_id=UUID(claims["sub"]), token_id=UUID(claims["jti"]))
 
-    token = await session.scalar(SELECT_VALID_TOKEN, {"token_id": UUID(claims["jti"])})
+
+async def authenticate_token(
+    session: AsyncSession, settings: Settings, *, encoded_token: str
+) -> AccessToken:
+    claims = decode_token(settings, encoded_token=encoded_token)
+    token = await session.scalar(SELECT_VALID_TOKEN, {"token_id": claims.token_id})
     if token is None:
         raise UnauthorizedError("Bearer token is revoked")
     return token
@@ -66,3 +79,10 @@ async def authenticate_token(
 
 async def revoke_token(session: AsyncSession, *, token: AccessToken) -> None:
     await session.delete(token)
+    await close_sockets(session, account_id=token.account_id, token_id=token.id)
+
+
+async def revoke_account_tokens(session: AsyncSession, *, account_id: UUID) -> None:
+    """Signs out every device of the account, and closes its sockets on commit."""
+    await session.execute(delete(AccessToken).filter_by(account_id=account_id))
+    await close_sockets(session, account_id=account_id)

@@ -1,0 +1,140 @@
+from datetime import UTC, datetime, timedelta
+from uuid import UUID, uuid4
+
+from pydantic import Field
+from sqlalchemy import bindparam, select, text, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.config import EnvironmentSettings
+from app.errors import WrongRoleError
+from app.models.account import Account, Role
+from app.models.message import Message, MessageKind
+from app.schemas.event import ReadEvent
+from app.schemas.message import MessagePage, MessageQuery, MessageRequest, MessageResponse
+from app.services.coaching.access import load_connection, require_active
+from app.services.entitlements import require_premium
+from app.services.events import CHANNEL, encode_message_event, publish_event
+from app.services.rate_limits import RateLimit, consume_rate_limit
+
+SENDER_ROLES = {
+    MessageKind.TEXT: (Role.MEMBER, Role.TRAINER),
+    MessageKind.CHECK_IN: (Role.MEMBER,),
+    MessageKind.PROGRAMME: (Role.TRAINER,),
+}
+
+SELECT_MESSAGES = select(Message.__table__).where(
+    Message.connection_id == bindparam("connection_id")
+)
+SELECT_BY_CLIENT_ID = SELECT_MESSAGES.where(
+    Message.sender_id == bindparam("sender_id"), Message.client_id == bindparam("client_id")
+)
+SELECT_RANGE = SELECT_MESSAGES.where(
+    Message.seq > bindparam("after"), Message.seq < bindparam("before")
+).order_by(Message.seq)
+# One round trip, because sending is the most frequent write.
+APPEND_MESSAGE = text("""
+    WITH inserted AS (
+        INSERT INTO messages
+            (id, connection_id, seq, sender_id, client_id, kind, body, payload, sent_at)
+        VALUES
+            (:id, :connection_id, :seq, :sender_id, :client_id, :kind, :body, :payload, :sent_at)
+    ), updated AS (
+        UPDATE connections SET last_seq = :seq WHERE id = :connection_id
+    )
+    SELECT pg_notify(:channel, :notification)
+""")
+
+
+class MessageSettings(EnvironmentSettings):
+    messages_per_account_per_minute: int = Field(default=120, ge=1)
+
+
+async def store_message(
+    session: AsyncSession,
+    settings: MessageSettings,
+    *,
+    sender: Account,
+    connection_id: UUID,
+    request: MessageRequest,
+) -> MessageResponse:
+    """Returns the stored message for a repeated client id, even if a new one would be refused."""
+    # The lock makes seq follow commit order, so a reader's cursor never skips a message.
+    connection = await load_connection(
+        session, account=sender, connection_id=connection_id, for_update=True
+    )
+    key = {"connection_id": connection_id, "sender_id": sender.id, "client_id": request.client_id}
+    stored_row = (await session.execute(SELECT_BY_CLIENT_ID, key)).one_or_none()
+    if stored_row is not None:
+        return MessageResponse.model_validate(stored_row)
+
+    if sender.role not in SENDER_ROLES[request.kind]:
+        raise WrongRoleError(f"Role {sender.role} cannot send kind {request.kind}")
+    require_active(connection)
+    if sender.role is Role.MEMBER:
+        await require_premium(session, account=sender)
+    max_requests = settings.messages_per_account_per_minute
+    rate_limit = RateLimit("messages_per_minute", max_requests, timedelta(minutes=1))
+    await consume_rate_limit(session, rate_limit, subject=str(sender.id))
+
+    message = MessageResponse(
+        **dict(request),
+        id=uuid4(),
+        connection_id=connection_id,
+        seq=connection.last_seq + 1,
+        sender_id=sender.id,
+        sent_at=datetime.now(UTC),
+        read_at=None,
+    )
+    parameters = dict(message) | {
+        "payload": message.payload.model_dump_json(exclude_none=True) if message.payload else None,
+        "channel": CHANNEL,
+        "notification": encode_message_event(message, connection.party_ids),
+    }
+    await session.execute(APPEND_MESSAGE, parameters)
+    return message
+
+
+async def load_message_page(
+    session: AsyncSession, *, account: Account, connection_id: UUID, query: MessageQuery
+) -> MessagePage:
+    """seq has no gaps, so both exclusive bounds of the page are known before the query."""
+    connection = await load_connection(session, account=account, connection_id=connection_id)
+    before = min(query.before, connection.last_seq + 1)
+    if query.after is None:
+        after = max(before - query.limit - 1, 0)
+        has_more = after > 0
+    else:
+        after = query.after
+        has_more = after + query.limit + 1 < before
+        before = min(before, after + query.limit + 1)
+
+    parameters = {"connection_id": connection_id, "after": after, "before": before}
+    rows = await session.execute(SELECT_RANGE, parameters)
+    return MessagePage(items=[row._asdict() for row in rows], has_more=has_more)
+
+
+async def advance_read_cursor(
+    session: AsyncSession, *, reader: Account, connection_id: UUID, seq: int
+) -> None:
+    """The cursor never moves backwards or past the last message."""
+    connection = await load_connection(
+        session, account=reader, connection_id=connection_id, for_update=True
+    )
+    is_member = reader.id == connection.member_id
+    previous_seq = connection.member_read_seq if is_member else connection.trainer_read_seq
+    read_seq = min(seq, connection.last_seq)
+    if read_seq <= previous_seq:
+        return
+
+    if is_member:
+        connection.member_read_seq = read_seq
+    else:
+        connection.trainer_read_seq = read_seq
+    await session.execute(
+        update(Message)
+        .where(Message.connection_id == connection_id, Message.sender_id != reader.id)
+        .where(Message.seq > previous_seq, Message.seq <= read_seq)
+        .values(read_at=datetime.now(UTC))
+    )
+    event = ReadEvent(connection_id=connection_id, reader_id=reader.id, seq=read_seq)
+    await publish_event(session, event, account_ids=connection.party_ids)
