@@ -123,7 +123,7 @@ async def test_code_is_bound_to_its_address(client, code):
 async def test_second_code_within_a_minute_is_refused(client, code):
     response = await request_code(client)
 
-    assert response.json()["code"] == "rate_limited"
+    assert response.json()["code"] == "code_already_sent"
     assert 0 < int(response.headers["Retry-After"]) <= 60
 
 

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from app.routes import account, auth, health
+from app.routes import account, auth, coaching, entitlements, health, meal_plans
 from app.schemas.base import ErrorResponse
 
 api_router = APIRouter(
@@ -12,3 +12,6 @@ api_router = APIRouter(
 api_router.include_router(health.router)
 api_router.include_router(auth.router)
 api_router.include_router(account.router)
+api_router.include_router(entitlements.router)
+api_router.include_router(meal_plans.router)
+api_router.include_router(coaching.router)

@@ -7,19 +7,14 @@ from datetime import UTC, datetime, timedelta
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.config import Settings
-from app.errors import ApiError
+from app.errors import ApiError, RateLimitedError
 from app.models.one_time_code import OneTimeCode
 from app.services.mail import Mailer, MailUnavailableError
 from app.services.rate_limits import RateLimit, consume_rate_limit, refund_rate_limit
 
-CODE_LIFETIME_MINUTES = 10
-MAX_ATTEMPTS_PER_CODE = 5
-ADDRESS_SEND_LIMITS = (
-    RateLimit("codes_per_hour", 5, timedelta(hours=1)),
-    RateLimit("codes_per_minute", 1, timedelta(minutes=1)),
-)
-# Counted per address, so that requesting a new code does not reset it.
-FAILURE_LIMIT = RateLimit("code_failures_per_day", 30, timedelta(days=1))
+
+class CodeAlreadySentError(RateLimitedError):
+    code = "code_already_sent"
 
 
 class WrongCodeError(ApiError):
@@ -30,6 +25,16 @@ class WrongCodeError(ApiError):
 class ExpiredCodeError(ApiError):
     status_code = 400
     code = "expired_code"
+
+
+CODE_LIFETIME_MINUTES = 10
+MAX_ATTEMPTS_PER_CODE = 5
+ADDRESS_SEND_LIMITS = (
+    RateLimit("codes_per_hour", 5, timedelta(hours=1)),
+    RateLimit("codes_per_minute", 1, timedelta(minutes=1), CodeAlreadySentError),
+)
+# Counted per address, so that requesting a new code does not reset it.
+FAILURE_LIMIT = RateLimit("code_failures_per_day", 30, timedelta(days=1))
 
 
 @dataclass(frozen=True)

@@ -26,6 +26,7 @@ class RateLimit:
     name: str
     max_requests: int
     window: timedelta
+    error_type: type[RateLimitedError] = RateLimitedError
 
 
 async def consume_rate_limit(session: AsyncSession, limit: RateLimit, *, subject: str) -> None:
@@ -39,7 +40,7 @@ async def consume_rate_limit(session: AsyncSession, limit: RateLimit, *, subject
     }
     window = (await session.execute(INCREMENT_WINDOW, parameters)).one()
     if window.request_count > limit.max_requests:
-        raise RateLimitedError(limit.name, math.ceil((window.expires_at - now).total_seconds()))
+        raise limit.error_type(limit.name, math.ceil((window.expires_at - now).total_seconds()))
 
 
 async def refund_rate_limit(session: AsyncSession, limit: RateLimit, *, subject: str) -> None:
