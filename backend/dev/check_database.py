@@ -1,0 +1,18 @@
+"""Exits with a one-line error when PostgreSQL is unreachable: `python -m dev.check_database`."""
+
+import asyncio
+import sys
+
+from dev.database import DatabaseUnreachableError, connect_to_cluster, get_database_url
+
+
+async def find_connection_error() -> str | None:
+    try:
+        async with connect_to_cluster(get_database_url()):
+            return None
+    except DatabaseUnreachableError as error:
+        return str(error)
+
+
+if __name__ == "__main__":
+    sys.exit(asyncio.run(find_connection_error()))
