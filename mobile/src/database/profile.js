@@ -1,0 +1,15 @@
+import { selectRow, upsertRows } from './sql';
+
+export const getProfile = async (executor) => {
+    const row = await selectRow(
+        executor,
+        `SELECT goal, heightCm, weightKg, birthYear, sex, activityLevel, dietPref, allergies
+         FROM profile`,
+    );
+    return row && { ...row, allergies: JSON.parse(row.allergies) };
+};
+
+export const upsertProfile = (transaction, profile) =>
+    upsertRows(transaction, 'profile', [
+        { ...profile, id: 1, allergies: JSON.stringify(profile.allergies) },
+    ]);
