@@ -1,0 +1,1 @@
+export const crashReporter = { recordError: (error) => console.error(error.name) };
