@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+const IconButton = ({ icon, label, color, size = 24, style, children, ...props }) => (
+    <Touchable aria-label={label} style={[styles.button, style]} {...props}>
+        <Icon name={icon} size={size} color={color} />
+        {children}
+    </Touchable>
+);
+
+const styles = StyleSheet.create({
+    button: { alignItems: 'center', justifyContent: 'center' },
+});
+
+export default IconButton;

@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { CALIBRATION_NIGHTS } from '../../src/domain/recovery';
+import { useGreeting } from '../../src/hooks/useGreeting';
+import { useSyncStatus } from '../../src/hooks/useRing';
+import { MISSING_VALUE } from '../../src/utils/format';
+import { ADVICE_COLORS, formatRecoveryReason } from '../../src/utils/recoveryText';
+import AppText from '../AppText';
+import HeroCard from '../HeroCard';
+import MetricValue from '../MetricValue';
+import ProgressRing from '../ProgressRing';
+
+const describeFirstSync = (t, progress) => ({
+    progress,
+    color: 'brand',
+    value: Math.round(progress * 100),
+    unit: '%',
+    caption: t('today.firstSync.caption'),
+    title: t('today.firstSync.title'),
+    text: t('today.firstSync.text'),
+});
+
+const describeRecovery = (t, recovery) => {
+    if (recovery.status === 'calibrating') {
+        const { nightCount } = recovery;
+        return {
+            progress: nightCount / CALIBRATION_NIGHTS,
+            color: 'brand',
+            value: nightCount,
+            caption: t('today.calibrating.caption', { count: nightCount }),
+            title: t('today.calibrating.title', { nightCount, total: CALIBRATION_NIGHTS }),
+            text: t('today.calibrating.text', { count: CALIBRATION_NIGHTS - nightCount }),
+        };
+    }
+    if (recovery.status === 'noNight') {
+        return {
+            progress: 0,
+            value: MISSING_VALUE,
+            caption: t('today.recovery'),
+            title: t('today.noNight.title'),
+            text: t('today.noNight.text'),
+        };
+    }
+    return {
+        progress: recovery.score / 100,
+        color: ADVICE_COLORS[recovery.advice],
+        value: recovery.score,
+        caption: t('today.recovery'),
+        title: t(`today.advice.${recovery.advice}`),
+        text: formatRecoveryReason(recovery),
+    };
+};
+
+const RecoveryHero = ({ ring, recovery, onPress }) => {
+    const { t } = useTranslation();
+    const greeting = useGreeting();
+    const sync = useSyncStatus();
+    const ringSize = Math.min(124, useWindowDimensions().width * 0.34);
+    const { progress, color, value, unit, caption, title, text } =
+        sync.isSyncing && ring?.lastSyncAt === null
+            ? describeFirstSync(t, sync.progress)
+            : describeRecovery(t, recovery);
+
+    return (
+        <HeroCard onPress={onPress} style={styles.card}>
+            <ProgressRing progress={progress} size={ringSize} color={color}>
+                <MetricValue
+                    variant="display"
+                    value={value}
+                    unit={unit}
+                    maxFontSizeMultiplier={1}
+                />
+                <AppText
+                    variant="label"
+                    color="textMedium"
+                    maxFontSizeMultiplier={1}
+                    style={styles.caption}
+                >
+                    {caption}
+                </AppText>
+            </ProgressRing>
+            <View style={styles.texts}>
+                <AppText variant="detail" color="textMedium" numberOfLines={2}>
+                    {greeting}
+                </AppText>
+                <AppText variant="heading">{title}</AppText>
+                <AppText variant="detail" color="textMedium">
+                    {text}
+                </AppText>
+            </View>
+        </HeroCard>
+    );
+};
+
+const styles = StyleSheet.create({
+    card: { flexDirection: 'row', alignItems: 'center', gap: 18, minHeight: 160 },
+    caption: { fontSize: 10, marginTop: -3, marginBottom: 3 },
+    texts: { flex: 1, gap: 4 },
+});
+
+export default RecoveryHero;

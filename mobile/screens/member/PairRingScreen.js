@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import Button from '../../components/Button';
+import ConcentricCircles from '../../components/ConcentricCircles';
+import PageTitle from '../../components/PageTitle';
+import NearbyRingList from '../../components/ring/NearbyRingList';
+import PairingProblem from '../../components/ring/PairingProblem';
+import RingIllustration from '../../components/ring/RingIllustration';
+import SupportedRingsSheet from '../../components/ring/SupportedRingsSheet';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import { useRingScan } from '../../src/hooks/useRingScan';
+import { useServiceMutation } from '../../src/hooks/useService';
+import { useSheet } from '../../src/hooks/useSheet';
+import { pairRingAndStartSync } from '../../src/services/ringPairing';
+
+const PairRingScreen = ({ navigation }) => {
+    const { t } = useTranslation();
+    const helpSheet = useSheet();
+    const artworkSize = Math.min(280, useWindowDimensions().height * 0.31);
+    const pairing = useServiceMutation(pairRingAndStartSync, { showsErrorToast: false });
+    const scan = useRingScan({ isPaused: !pairing.isIdle });
+
+    const skipPairing = () => navigation.goBack();
+    const selectRing = (ring) =>
+        pairing.mutate(ring, { onSuccess: () => navigation.popTo('Tabs', { screen: 'Today' }) });
+    const retryScan = () => {
+        pairing.reset();
+        scan.restartScan();
+    };
+
+    const header = (
+        <ScreenHeader action={{ title: t('common.actions.skip'), onPress: skipPairing }} />
+    );
+
+    if (pairing.isError || (pairing.isIdle && scan.errorCode)) {
+        return (
+            <PairingProblem
+                errorCode={scan.errorCode ?? pairing.error.code}
+                header={header}
+                onRetry={retryScan}
+                onSkip={skipPairing}
+            />
+        );
+    }
+
+    const stage = pairing.isIdle ? 'scanning' : 'pairing';
+    return (
+        <Screen
+            header={header}
+            footer={
+                pairing.isIdle && (
+                    <Button
+                        variant="text"
+                        title={t('ring.supported.title')}
+                        onPress={helpSheet.open}
+                    />
+                )
+            }
+        >
+            <ConcentricCircles size={artworkSize} isPulsing={scan.isScanning || pairing.isPending}>
+                <RingIllustration size={artworkSize * 0.56} />
+            </ConcentricCircles>
+            <PageTitle
+                title={t(`ring.pair.${stage}.title`, { name: pairing.variables?.name })}
+                text={t(`ring.pair.${stage}.text`)}
+                align="center"
+            />
+            {pairing.isIdle && <NearbyRingList scan={scan} onSelect={selectRing} />}
+            <SupportedRingsSheet {...helpSheet.props} />
+        </Screen>
+    );
+};
+
+export default PairRingScreen;

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import ErrorState from '../../components/ErrorState';
+import MemberHeader from '../../components/MemberHeader';
+import OfflineBanner from '../../components/OfflineBanner';
+import SyncBanner from '../../components/ring/SyncBanner';
+import Screen from '../../components/Screen';
+import MetricGrid from '../../components/today/MetricGrid';
+import PairRingHero from '../../components/today/PairRingHero';
+import RecoveryHero from '../../components/today/RecoveryHero';
+import { useNow, useToday } from '../../src/hooks/useClock';
+import { usePullToSync, useRing, useSyncStatus } from '../../src/hooks/useRing';
+import { useTodayOverview } from '../../src/hooks/useTodayOverview';
+import { formatDate, formatRelativeTime } from '../../src/utils/format';
+
+const TodayHeader = ({ today, ring }) => {
+    const { t } = useTranslation();
+    const now = useNow();
+    const { isSyncing } = useSyncStatus();
+
+    const subtitleParts = [formatDate(today)];
+    if (ring && isSyncing) {
+        subtitleParts.push(t('ring.states.syncing'));
+    } else if (ring?.lastSyncAt) {
+        subtitleParts.push(
+            t('ring.sync.synced', { time: formatRelativeTime(ring.lastSyncAt, now) }),
+        );
+    }
+
+    return <MemberHeader title={t('common.tabs.Today')} subtitle={subtitleParts.join(' · ')} />;
+};
+
+const TodayScreen = ({ navigation }) => {
+    const { t } = useTranslation();
+    const today = useToday();
+    const pullToSync = usePullToSync();
+    const { data: ring } = useRing();
+    const overviewQuery = useTodayOverview(today);
+    const overview = overviewQuery.data;
+
+    return (
+        <Screen header={<TodayHeader today={today} ring={ring} />} {...pullToSync}>
+            <OfflineBanner text={t('today.offline')} />
+            <SyncBanner />
+            {overviewQuery.isLoadingError && <ErrorState query={overviewQuery} />}
+            {overview && ring !== undefined && (
+                <>
+                    {ring ? (
+                        <RecoveryHero
+                            ring={ring}
+                            recovery={overview.recovery}
+                            onPress={() => navigation.navigate('Heart')}
+                        />
+                    ) : (
+                        <PairRingHero />
+                    )}
+                    <MetricGrid overview={overview} hasRing={ring !== null} />
+                </>
+            )}
+        </Screen>
+    );
+};
+
+export default TodayScreen;
