@@ -1,0 +1,30 @@
+import { del, get, set } from 'idb-keyval';
+import initSqlJs from 'sql.js';
+import wasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
+
+import { clock } from '../../src/adapters/clock';
+import { createStandIns } from '../standIns';
+import { createSqlJsDatabaseFiles } from '../standIns/sqlJsDatabase';
+import { createBrowserServer } from './browserServer';
+
+const API_URL = import.meta.env.VITE_API_URL ?? 'http://127.0.0.1:8000';
+
+const browserStorage = {
+    getItem: async (name) => localStorage.getItem(name),
+    setItem: async (name, value) => localStorage.setItem(name, value),
+    removeItem: async (name) => localStorage.removeItem(name),
+};
+
+export const createBrowserAdapters = ({ deviceStore, ringTransport }) => ({
+    ...createStandIns(deviceStore),
+    clock,
+    databaseFiles: createSqlJsDatabaseFiles({
+        loadSqlJs: () => initSqlJs({ locateFile: () => wasmUrl }),
+        files: { get, set, delete: del },
+        savesEachCommit: true,
+    }),
+    keyValueStorage: browserStorage,
+    ringTransport,
+    secureStorage: browserStorage,
+    server: createBrowserServer(API_URL, deviceStore),
+});

@@ -1,0 +1,4 @@
+export const createCrashReporterStandIn = () => {
+    const errors = [];
+    return { errors, recordError: (error) => errors.push(error) };
+};
