@@ -1,0 +1,18 @@
+import { DAY_MS } from '../utils/dates';
+
+/** @typedef {import('../api/schema').EntitlementResponse & {receivedAt: number}} Entitlement */
+
+export const PRODUCT_IDS = { year: 'ringside.premium.yearly', month: 'ringside.premium.monthly' };
+
+const OFFLINE_GRACE_MS = 7 * DAY_MS;
+const RESPONSE_TTL_MS = DAY_MS;
+
+/**
+ * A recent response counts whatever its `expiresAt`, which a store outage leaves in the past.
+ *
+ * @param {Entitlement | null} entitlement
+ */
+export const isEntitlementActive = (entitlement, now) =>
+    Boolean(entitlement?.premium) &&
+    (now < entitlement.receivedAt + RESPONSE_TTL_MS ||
+        now < Date.parse(entitlement.expiresAt) + OFFLINE_GRACE_MS);
