@@ -7,6 +7,8 @@ export const DEFAULT_PREFERENCES = {
     /** @type {'system' | 'light' | 'dark'} */
     appearance: 'system',
     onboardedAccountIds: [],
+    hasRequestedNoticePermission: false,
+    isCrashReportingEnabled: true,
 };
 
 export const loadPreferences = async ({ adapters, preferencesStore }) => {
