@@ -5,7 +5,7 @@ import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useTheme } from '../../src/theme';
 
 /** A curve through [x, y] pixel `points` with a fill that fades to `bottom`. A null y is a gap. */
-const LineSeries = ({ points, bottom, color }) => {
+const LineSeries = ({ points, bottom, color, isFilled = true }) => {
     const { colors } = useTheme();
     const gradientId = useId();
     const createArea = area()
@@ -21,7 +21,7 @@ const LineSeries = ({ points, bottom, color }) => {
                     <Stop offset={1} stopColor={colors[color]} stopOpacity={0} />
                 </LinearGradient>
             </Defs>
-            <Path d={createArea(points) ?? ''} fill={`url(#${gradientId})`} />
+            {isFilled && <Path d={createArea(points) ?? ''} fill={`url(#${gradientId})`} />}
             <Path
                 d={createArea.lineY1()(points) ?? ''}
                 fill="none"

@@ -1,0 +1,52 @@
+import { scaleLinear } from 'd3-scale';
+
+const PADDING_TOP = 10;
+const X_AXIS_HEIGHT = 22;
+const LABEL_GAP = 8;
+// The mean advance of Inter at the axis font size. SVG text cannot be measured before it is drawn.
+const CHARACTER_WIDTH = 7;
+const Y_INTERVAL_COUNT = 3;
+
+/** Returns the plot's edges in pixels, and the scales that map the domains onto them. */
+export const createChartLayout = ({ width, height, xAxis, yAxis, referenceLine }) => {
+    const labels = [...yAxis.ticks.map(({ label }) => label), referenceLine?.label ?? ''];
+    const axisWidth = LABEL_GAP + CHARACTER_WIDTH * Math.max(...labels.map(({ length }) => length));
+    const [left, right] = yAxis.isOnLeft ? [axisWidth, width] : [0, width - axisWidth];
+    const bottom = height - X_AXIS_HEIGHT;
+    return {
+        width,
+        left,
+        right,
+        top: PADDING_TOP,
+        bottom,
+        scaleX: scaleLinear(xAxis.domain, [left, right]),
+        scaleY: scaleLinear(yAxis.domain, [bottom, PADDING_TOP]),
+    };
+};
+
+/** An axis that covers `values`, with ticks on round integers. Null values are ignored. */
+export const createValueAxis = (values, formatLabel) => {
+    const numbers = values.filter(Number.isFinite);
+    const min = numbers.length > 0 ? Math.min(...numbers) : 0;
+    const max = Math.max(...numbers, min + Y_INTERVAL_COUNT);
+    const scale = scaleLinear().domain([min, max]).nice(Y_INTERVAL_COUNT);
+    return {
+        domain: scale.domain(),
+        ticks: scale.ticks(Y_INTERVAL_COUNT).map((value) => ({ value, label: formatLabel(value) })),
+    };
+};
+
+/** Returns the item nearest to `value`. An item covers `x`, or the range from `start` to `end`. */
+export const findNearestItem = (items, value) => {
+    const getDistance = ({ x, start = x, end = x }) => Math.max(start - value, value - end, 0);
+    return items.reduce(
+        (nearest, item) => (getDistance(item) < getDistance(nearest) ? item : nearest),
+        items[0],
+    );
+};
+
+/** An axis with one equal slot per index. An index without a label has no tick. */
+export const createIndexAxis = (labels) => ({
+    domain: [-0.5, labels.length - 0.5],
+    ticks: labels.flatMap((label, index) => (label ? [{ value: index, label }] : [])),
+});
