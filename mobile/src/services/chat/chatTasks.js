@@ -1,0 +1,3 @@
+export const startChatTasks = () => () => {};
+
+export const syncChatInBackground = async () => {};
