@@ -3,7 +3,11 @@ import { useCallback } from 'react';
 
 import { isEntitlementActive } from '../domain/premium';
 import { reportError } from '../services/crashReports';
-import { getEntitlementKey, refreshEntitlement } from '../services/premium/entitlement';
+import {
+    getEntitlementKey,
+    getStoredEntitlement,
+    refreshEntitlement,
+} from '../services/premium/entitlement';
 import { getPremiumStore } from '../stores/premiumStore';
 import { HOUR_MS } from '../utils/dates';
 import { useAppContext } from './useAppContext';
@@ -24,7 +28,10 @@ export const usePremium = () => {
 
     const openOffer = useCallback(
         (feature, deferredAction = null) => {
-            getPremiumStore(context).setState({ deferredAction });
+            getPremiumStore(context).setState({
+                deferredAction,
+                entitlementBeforeOffer: getStoredEntitlement(context),
+            });
             navigation.navigate('PremiumOffer', { feature });
             refreshEntitlement(context).catch((error) => reportError(context, error));
         },

@@ -2,7 +2,7 @@ import { PRODUCT_IDS } from '../../../src/domain/premium';
 import { DAY_MS } from '../../../src/utils/dates';
 import { Refusal } from './refusal';
 
-const FREE_ENTITLEMENT = { premium: false, productId: null, expiresAt: null, source: 'store' };
+const FREE_ENTITLEMENT = { premium: false, productId: null, expiresAt: null, source: null };
 const PERIOD_DAYS = { [PRODUCT_IDS.month]: 30, [PRODUCT_IDS.year]: 365 };
 
 /** Verifies the receipts of dev/standIns/billing.js as the dev server does. */
@@ -18,8 +18,8 @@ export const createPremiumRoutes = (server) => {
     /** `overrides` replaces fields of the entitlement: `{ premium: false }` expires it. */
     server.grantPremium = (accountId, { productId = PRODUCT_IDS.year, ...overrides } = {}) => {
         entitlementsByAccountId.set(accountId, {
-            ...FREE_ENTITLEMENT,
             premium: true,
+            source: 'store',
             productId,
             expiresAt: getIsoTimeAfter(PERIOD_DAYS[productId]),
             ...overrides,

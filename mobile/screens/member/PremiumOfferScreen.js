@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import AppText from '../../components/AppText';
+import DarkScreen from '../../components/DarkScreen';
+import LegalLinks from '../../components/LegalLinks';
+import BenefitList from '../../components/premium/BenefitList';
+import OfferButton from '../../components/premium/OfferButton';
+import OfferStatusBanner from '../../components/premium/OfferStatusBanner';
+import PlanSelector from '../../components/premium/PlanSelector';
+import RingIllustration from '../../components/ring/RingIllustration';
+import ScreenHeader from '../../components/ScreenHeader';
+import Skeleton from '../../components/Skeleton';
+import { usePremiumOffer } from '../../src/hooks/usePremiumOffer';
+
+/** Below this window height, the artwork would push the prices off the screen. */
+const MIN_HEIGHT_FOR_ARTWORK = 780;
+
+const PremiumOfferScreen = ({ route }) => {
+    const { feature = 'general' } = route.params;
+    const { t } = useTranslation();
+    const { height, fontScale } = useWindowDimensions();
+    const offer = usePremiumOffer();
+    const [selectedPlanId, setSelectedPlanId] = useState(null);
+    const { data: plans, isPending: isLoadingPlans } = offer.plansQuery;
+    const selectedPlan = plans?.find(({ id }) => id === selectedPlanId) ?? plans?.[0];
+    const isCompact = height / fontScale < MIN_HEIGHT_FOR_ARTWORK;
+
+    return (
+        <DarkScreen
+            glowCenterY={0.12}
+            header={
+                <ScreenHeader
+                    backIcon="close"
+                    backLabel={t('common.actions.close')}
+                    action={{
+                        title: t('premium.restore'),
+                        isLoading: offer.isRestoring,
+                        isDisabled: offer.isPurchasing,
+                        onPress: offer.restorePurchases,
+                    }}
+                />
+            }
+            footer={
+                <>
+                    <OfferStatusBanner offer={offer} />
+                    <OfferButton offer={offer} plan={selectedPlan} />
+                    <AppText variant="caption" color="textMedium" align="center">
+                        {t('premium.renewalSummary')}
+                    </AppText>
+                </>
+            }
+        >
+            {!isCompact && (
+                <View style={styles.artwork}>
+                    <RingIllustration size={116} />
+                </View>
+            )}
+            <AppText role="heading" variant={isCompact ? 'value' : 'title'} align="center">
+                {t(`premium.headings.${feature}`)}
+            </AppText>
+            <BenefitList firstFeature={feature} />
+            {isLoadingPlans && <Skeleton rowCount={2} />}
+            {plans && (
+                <PlanSelector
+                    plans={plans}
+                    selectedPlan={selectedPlan}
+                    onSelect={setSelectedPlanId}
+                />
+            )}
+            <View style={styles.terms}>
+                <AppText variant="caption" color="textLow" align="center">
+                    {t('premium.renewalTerms')}
+                </AppText>
+                <LegalLinks />
+            </View>
+        </DarkScreen>
+    );
+};
+
+const styles = StyleSheet.create({
+    artwork: { alignItems: 'center', marginTop: -4 },
+    terms: { flexGrow: 1, justifyContent: 'flex-end', marginBottom: -24 },
+});
+
+export default PremiumOfferScreen;
