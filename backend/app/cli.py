@@ -103,10 +103,9 @@ def approve_trainer(
     """Verify a trainer, unless the profile has changed since the given revision."""
 
     async def run(session: AsyncSession) -> str:
-        account = await accounts.load_account(session, email=email)
-        trainer = await profiles.lock_profile(session, account=account)
+        trainer = await accounts.lock_trainer(session, email=email)
         profiles.approve_trainer(trainer, revision=revision)
-        return f"Approved {account.email}"
+        return f"Approved {trainer.account.email}"
 
     run_transaction(run)
 
@@ -118,10 +117,9 @@ def reject_trainer(
     """Reject or unlist a trainer. Existing clients stay."""
 
     async def run(session: AsyncSession) -> str:
-        account = await accounts.load_account(session, email=email)
-        trainer = await profiles.lock_profile(session, account=account)
+        trainer = await accounts.lock_trainer(session, email=email)
         profiles.reject_trainer(trainer, reason=reason)
-        return f"Rejected {account.email}"
+        return f"Rejected {trainer.account.email}"
 
     run_transaction(run)
 

@@ -6,7 +6,7 @@ from app.dependencies import DatabaseSession
 from app.schemas.auth import CodeRequest
 from app.schemas.base import UserText
 from app.schemas.trainer import TrainerProfileResponse
-from app.services.accounts import load_account
+from app.services.accounts import load_account, lock_trainer
 from app.services.coaching import profiles
 from dev.trainers import create_verified_profile
 
@@ -26,8 +26,7 @@ async def create_trainer(body: CodeRequest, session: DatabaseSession) -> Trainer
 
 @router.post("/approval")
 async def approve_trainer(body: CodeRequest, session: DatabaseSession) -> TrainerProfileResponse:
-    account = await load_account(session, email=body.email)
-    trainer = await profiles.lock_profile(session, account=account)
+    trainer = await lock_trainer(session, email=body.email)
     profiles.approve_trainer(trainer, revision=trainer.revision)
     return profiles.describe_profile(trainer)
 
@@ -36,7 +35,6 @@ async def approve_trainer(body: CodeRequest, session: DatabaseSession) -> Traine
 async def reject_trainer(
     body: RejectionRequest, session: DatabaseSession
 ) -> TrainerProfileResponse:
-    account = await load_account(session, email=body.email)
-    trainer = await profiles.lock_profile(session, account=account)
+    trainer = await lock_trainer(session, email=body.email)
     profiles.reject_trainer(trainer, reason=body.reason)
     return profiles.describe_profile(trainer)

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.errors import ApiError, NotFoundError
 from app.models.account import Account, Role
+from app.models.trainer import Trainer
 from app.services.coaching.access import has_party
 from app.services.coaching.connections import end_connections
 from app.services.coaching.profiles import lock_profile, rename_trainer
@@ -40,6 +41,10 @@ async def load_account(session: AsyncSession, *, email: str) -> Account:
     if account is None:
         raise NotFoundError(f"No account has the email {email}")
     return account
+
+
+async def lock_trainer(session: AsyncSession, *, email: str) -> Trainer:
+    return await lock_profile(session, account=await load_account(session, email=email))
 
 
 async def rename_account(session: AsyncSession, *, account: Account, display_name: str) -> None:

@@ -69,7 +69,9 @@ def parties(member, trainer):
 
 
 @pytest.fixture
-def call_route(member, trainer, connection_id):
+async def call_route(member, trainer, connection_id):
+    await trainer.send_message(connection_id)
+
     async def call(client, route):
         parameters = {
             "connection_id": connection_id,

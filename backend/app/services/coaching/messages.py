@@ -1,17 +1,19 @@
 from datetime import UTC, datetime, timedelta
+from typing import Any
 from uuid import UUID, uuid4
 
 from pydantic import Field
-from sqlalchemy import bindparam, select, text, update
+from sqlalchemy import Executable, Integer, Text, Uuid, bindparam, func, select, text, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.config import EnvironmentSettings
 from app.errors import WrongRoleError
 from app.models.account import Account, Role
+from app.models.connection import Connection
 from app.models.message import Message, MessageKind
 from app.schemas.event import ReadEvent
 from app.schemas.message import MessagePage, MessageQuery, MessageRequest, MessageResponse
-from app.services.coaching.access import load_connection, require_active
+from app.services.coaching.access import IS_CONNECTION_VISIBLE, load_connection, require_active
 from app.services.entitlements import require_premium
 from app.services.events import CHANNEL, encode_message_event, publish_event
 from app.services.rate_limits import RateLimit, consume_rate_limit
@@ -22,15 +24,26 @@ SENDER_ROLES = {
     MessageKind.PROGRAMME: (Role.TRAINER,),
 }
 
-SELECT_MESSAGES = select(Message.__table__).where(
-    Message.connection_id == bindparam("connection_id")
-)
+# Pydantic parses and serializes a UUID's text faster than it serializes asyncpg's UUID subclass.
+COLUMNS = [
+    column.cast(Text) if isinstance(column.type, Uuid) else column
+    for column in Message.__table__.columns
+]
+SELECT_MESSAGES = select(*COLUMNS).where(Message.connection_id == bindparam("connection_id"))
 SELECT_BY_CLIENT_ID = SELECT_MESSAGES.where(
     Message.sender_id == bindparam("sender_id"), Message.client_id == bindparam("client_id")
 )
-SELECT_RANGE = SELECT_MESSAGES.where(
-    Message.seq > bindparam("after"), Message.seq < bindparam("before")
-).order_by(Message.seq)
+# seq has no gaps, so a page is a closed range, which no query plan can turn into a longer scan.
+BEFORE = bindparam("before", type_=Integer)
+SELECT_VISIBLE = (
+    SELECT_MESSAGES.join(Connection)
+    .where(IS_CONNECTION_VISIBLE, Message.seq < BEFORE)
+    .order_by(Message.seq)
+)
+SELECT_NEWER = SELECT_VISIBLE.where(Message.seq > bindparam("after"))
+SELECT_OLDER = SELECT_VISIBLE.where(
+    Message.seq >= func.least(BEFORE, Connection.last_seq + 1) - bindparam("limit", type_=Integer)
+)
 # One round trip, because sending is the most frequent write.
 APPEND_MESSAGE = text("""
     WITH inserted AS (
@@ -94,23 +107,30 @@ async def store_message(
     return message
 
 
+async def fetch_rows(
+    session: AsyncSession, statement: Executable, parameters: dict[str, Any]
+) -> list[dict[str, Any]]:
+    """Builds the dictionaries directly, because `Row._asdict` takes four times as long."""
+    result = await session.execute(statement, parameters)
+    column_names = tuple(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+
 async def load_message_page(
     session: AsyncSession, *, account: Account, connection_id: UUID, query: MessageQuery
 ) -> MessagePage:
-    """seq has no gaps, so both exclusive bounds of the page are known before the query."""
-    connection = await load_connection(session, account=account, connection_id=connection_id)
-    before = min(query.before, connection.last_seq + 1)
+    parameters = dict(query, connection_id=connection_id, viewer_id=account.id)
     if query.after is None:
-        after = max(before - query.limit - 1, 0)
-        has_more = after > 0
+        rows = await fetch_rows(session, SELECT_OLDER, parameters)
+        has_more = bool(rows) and rows[0]["seq"] > 1
     else:
-        after = query.after
-        has_more = after + query.limit + 1 < before
-        before = min(before, after + query.limit + 1)
-
-    parameters = {"connection_id": connection_id, "after": after, "before": before}
-    rows = await session.execute(SELECT_RANGE, parameters)
-    return MessagePage(items=[row._asdict() for row in rows], has_more=has_more)
+        parameters["before"] = min(query.before, query.after + query.limit + 2)
+        rows = await fetch_rows(session, SELECT_NEWER, parameters)
+        has_more = len(rows) > query.limit
+    if not rows:
+        # Distinguishes an empty page from a connection that `account` cannot see.
+        await load_connection(session, account=account, connection_id=connection_id)
+    return MessagePage(items=rows[: query.limit], has_more=has_more)
 
 
 async def advance_read_cursor(
