@@ -10,7 +10,8 @@ export const useConnections = () => {
     const cacheQuery = useServiceQuery(['connections'], loadConnections);
     // Live events keep the cache current. Invalidating this query refills an emptied cache.
     const syncQuery = useServiceQuery(['chatSync'], refreshConnections, { staleTime: Infinity });
-    const isKnown = cacheQuery.data?.length > 0 || syncQuery.data !== undefined;
+    const isKnown =
+        cacheQuery.data?.length > 0 || syncQuery.isSuccess || syncQuery.data?.length === 0;
     const data = isKnown ? cacheQuery.data : undefined;
     const error = data ? null : (cacheQuery.error ?? syncQuery.error);
     return {

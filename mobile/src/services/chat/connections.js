@@ -14,8 +14,10 @@ import {
 } from '../../database/connections';
 import { runTransaction } from '../../database/sql';
 import { mergeConnection, sortByLatestActivity } from '../../domain/connections';
+import { requestNoticePermission } from '../notices/notices';
 import { invalidateQueries } from '../queryInvalidation';
 import { defineOperationQueue } from './operationQueue';
+import { runChatTask } from './runChatTask';
 
 // One request at a time, so that an older response never overwrites a newer one.
 const enqueueRequest = defineOperationQueue();
@@ -38,6 +40,9 @@ export const updateCachedConnection = async (context, connectionId, applyChange)
     });
     await invalidateQueries(context, 'connections');
 };
+
+export const saveDraft = (context, { connectionId, draft }) =>
+    updateCachedConnection(context, connectionId, (cached) => ({ ...cached, draft }));
 
 const downloadConnections = async (context) => {
     const responses = await getConnections(context.api);
@@ -74,8 +79,13 @@ const submitChange = (context, sendRequest) =>
         return connection;
     });
 
-export const requestConnection = (context, { trainerId, note = '' }) =>
-    submitChange(context, () => postConnection(context.api, { trainerId, note }));
+export const requestConnection = async (context, { trainerId, note = '' }) => {
+    const connection = await submitChange(context, () =>
+        postConnection(context.api, { trainerId, note }),
+    );
+    runChatTask(context, requestNoticePermission);
+    return connection;
+};
 
 const defineAction = (action) => (context, connectionId) =>
     submitChange(context, () => patchConnection(context.api, connectionId, { action }));
