@@ -46,3 +46,6 @@ export const updateRing = (transaction, changes) => {
 };
 
 export const upsertSyncGap = (transaction, gap) => upsertRows(transaction, 'sync_gaps', [gap]);
+
+export const getLastSyncLog = async (executor) =>
+    JSON.parse((await selectRow(executor, 'SELECT lastSyncLog FROM ring'))?.lastSyncLog ?? null);

@@ -6,7 +6,7 @@ import { CM_PER_INCH, INCHES_PER_FOOT, fromKilograms, splitInches, toKilograms }
 
 const formatFieldValue = (value) => (Number.isFinite(value) ? String(value) : '');
 
-export const parseHeightCm = ({ units, heightCm, heightFeet, heightInches }) => {
+const parseHeightCm = ({ units, heightCm, heightFeet, heightInches }) => {
     if (units === 'metric') {
         return Math.round(parseDecimal(heightCm));
     }
@@ -19,7 +19,11 @@ export const parseHeightCm = ({ units, heightCm, heightFeet, heightInches }) => 
         : Math.round(totalInches * CM_PER_INCH);
 };
 
-export const parseWeightKg = ({ units, weight }) => toKilograms(parseDecimal(weight), units);
+/** The weight field is rounded too, so an unedited weight keeps its exact kilograms. */
+const parseWeightKg = ({ units, weight, previousWeightKg }) =>
+    parseDecimal(weight) === fromKilograms(previousWeightKg, units)
+        ? previousWeightKg
+        : toKilograms(parseDecimal(weight), units);
 
 export const parseOtherAllergies = (text) =>
     text
@@ -36,6 +40,7 @@ export const formatBodyFields = ({ heightCm, weightKg }, units) => {
         heightFeet: formatFieldValue(feet),
         heightInches: formatFieldValue(inches),
         weight: formatFieldValue(fromKilograms(weightKg, units)),
+        previousWeightKg: weightKg,
     };
 };
 
