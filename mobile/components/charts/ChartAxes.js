@@ -2,22 +2,15 @@ import { Fragment } from 'react';
 import { Line, Text } from 'react-native-svg';
 
 import { useTheme } from '../../src/theme';
+import { positionXLabels } from './chartLayout';
 
 const FONT_SIZE = 11;
 const BASELINE_OFFSET = 4;
 const X_LABEL_OFFSET = 18;
-const EDGE_DISTANCE = 12;
-
-const getTextAnchor = (x, { left, right }) => {
-    if (x - left < EDGE_DISTANCE) {
-        return 'start';
-    }
-    return right - x < EDGE_DISTANCE ? 'end' : 'middle';
-};
 
 const ChartAxes = ({ layout, xAxis, yAxis, referenceLine }) => {
     const { colors, fonts } = useTheme();
-    const { width, left, right, bottom, scaleX, scaleY } = layout;
+    const { width, left, right, bottom, scaleY } = layout;
     const textProps = { fontFamily: fonts.regular, fontSize: FONT_SIZE, fill: colors.textLow };
     const yLabelProps = yAxis.isOnLeft ? { x: 0 } : { x: width, textAnchor: 'end' };
     const overlapsReference = (value) =>
@@ -52,13 +45,13 @@ const ChartAxes = ({ layout, xAxis, yAxis, referenceLine }) => {
                     {referenceLine.label}
                 </Text>
             )}
-            {xAxis.ticks.map(({ value, label }) => (
+            {positionXLabels(xAxis.ticks, layout).map(({ value, label, x }) => (
                 <Text
                     key={value}
                     {...textProps}
-                    x={scaleX(value)}
+                    x={x}
                     y={bottom + X_LABEL_OFFSET}
-                    textAnchor={getTextAnchor(scaleX(value), layout)}
+                    textAnchor="middle"
                 >
                     {label}
                 </Text>

@@ -1,10 +1,12 @@
 import { scaleLinear } from 'd3-scale';
 
+import { clampValue } from '../../src/utils/math';
+
 const PADDING_TOP = 10;
 const X_AXIS_HEIGHT = 22;
 const LABEL_GAP = 8;
 // The mean advance of Inter at the axis font size. SVG text cannot be measured before it is drawn.
-const CHARACTER_WIDTH = 7;
+const CHARACTER_WIDTH = 6.4;
 const Y_INTERVAL_COUNT = 3;
 
 /** Returns the plot's edges in pixels, and the scales that map the domains onto them. */
@@ -50,3 +52,26 @@ export const createIndexAxis = (labels) => ({
     domain: [-0.5, labels.length - 0.5],
     ticks: labels.flatMap((label, index) => (label ? [{ value: index, label }] : [])),
 });
+
+/** Adds the pixel `x` of each label's centre, inside the chart. An overlapping label is omitted. */
+export const positionXLabels = (ticks, { width, scaleX }) => {
+    const labels = [];
+    let minLeft = 0;
+    for (const tick of ticks) {
+        const halfWidth = (CHARACTER_WIDTH * tick.label.length) / 2;
+        const x = clampValue(scaleX(tick.value), halfWidth, width - halfWidth);
+        if (x - halfWidth >= minLeft) {
+            labels.push({ ...tick, x });
+            minLeft = x + halfWidth + LABEL_GAP / 2;
+        }
+    }
+    return labels;
+};
+
+/** An axis with a tick on each multiple of `step`. A descending `domain` inverts it. */
+export const createSteppedAxis = (domain, step, formatLabel) => {
+    const firstIndex = Math.ceil(Math.min(...domain) / step);
+    const tickCount = Math.floor(Math.max(...domain) / step) - firstIndex + 1;
+    const values = Array.from({ length: tickCount }, (_, index) => (firstIndex + index) * step);
+    return { domain, ticks: values.map((value) => ({ value, label: formatLabel(value) })) };
+};

@@ -1,0 +1,35 @@
+import { CALIBRATION_NIGHTS } from '../domain/recovery';
+import { MISSING_VALUE } from './format';
+import { ADVICE_COLORS, formatRecoveryReason } from './recoveryText';
+
+/** Returns the progress, colour and texts of the recovery ring for each status. */
+export const describeRecovery = (t, recovery) => {
+    if (recovery.status === 'calibrating') {
+        const { nightCount } = recovery;
+        return {
+            progress: nightCount / CALIBRATION_NIGHTS,
+            color: 'brand',
+            value: nightCount,
+            caption: t('today.calibrating.caption', { count: nightCount }),
+            title: t('today.calibrating.title', { nightCount, total: CALIBRATION_NIGHTS }),
+            text: t('today.calibrating.text', { count: CALIBRATION_NIGHTS - nightCount }),
+        };
+    }
+    if (recovery.status === 'noNight') {
+        return {
+            progress: 0,
+            value: MISSING_VALUE,
+            caption: t('today.recovery'),
+            title: t('today.noNight.title'),
+            text: t('today.noNight.text'),
+        };
+    }
+    return {
+        progress: recovery.score / 100,
+        color: ADVICE_COLORS[recovery.advice],
+        value: recovery.score,
+        caption: t('today.recovery'),
+        title: t(`today.advice.${recovery.advice}`),
+        text: formatRecoveryReason(recovery),
+    };
+};
