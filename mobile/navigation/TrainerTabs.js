@@ -1,0 +1,25 @@
+import InboxScreen from '../screens/InboxScreen';
+import TrainerHomeScreen from '../screens/trainer/TrainerHomeScreen';
+import TrainerProfileScreen from '../screens/trainer/TrainerProfileScreen';
+import { useUnreadCount } from '../src/hooks/useConnections';
+import TabNavigator from './TabNavigator';
+
+const TrainerTabs = () => {
+    const badgeCount = useUnreadCount();
+
+    return (
+        <TabNavigator
+            tabs={[
+                { name: 'Clients', icon: 'account-group-outline', component: TrainerHomeScreen },
+                { name: 'Messages', icon: 'chat-outline', component: InboxScreen, badgeCount },
+                {
+                    name: 'Profile',
+                    icon: 'card-account-details-outline',
+                    component: TrainerProfileScreen,
+                },
+            ]}
+        />
+    );
+};
+
+export default TrainerTabs;

@@ -1,0 +1,3 @@
+import TrainerDetailScreen from '../../screens/member/TrainerDetailScreen';
+
+export const COACHING_ROUTES = [{ name: 'TrainerDetail', component: TrainerDetailScreen }];
