@@ -1,5 +1,6 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import StorageErrorScreen from '../screens/StorageErrorScreen';
 import { AppContext } from '../src/hooks/useAppContext';
@@ -23,7 +24,21 @@ const createNavigationTheme = ({ colors, isDark }) => ({
     },
 });
 
+/** Opens the screen of a pressed notice, also if the press launched the app. */
+const usePressedNoticeRoute = ({ pressedRouteStore }) => {
+    const navigation = useNavigation();
+    const { route } = useStore(pressedRouteStore);
+
+    useEffect(() => {
+        if (route) {
+            pressedRouteStore.setState({ route: null });
+            navigation.navigate(route.name, route.params, { pop: true });
+        }
+    }, [navigation, pressedRouteStore, route]);
+};
+
 const AccountNavigator = ({ accountContext }) => {
+    usePressedNoticeRoute(accountContext.adapters.notifications);
     useEffect(() => startAccountTasks(accountContext), [accountContext]);
 
     return (

@@ -31,6 +31,22 @@ const LatestCode = ({ appContext }) => {
     return <output>{code ?? 'None'}</output>;
 };
 
+const ShownNotices = ({ notifications }) => {
+    const { shown } = useStore(notifications.store);
+
+    return shown.length === 0
+        ? 'None'
+        : shown.map((notice) => (
+              <button
+                  key={notice.id}
+                  title={notice.body}
+                  onClick={() => notifications.pressNotification(notice)}
+              >
+                  {notice.title}
+              </button>
+          ));
+};
+
 const PanelContent = ({ devTools }) => {
     const device = useStore(devTools.deviceStore);
     const [error, setError] = useState(null);
@@ -57,6 +73,11 @@ const PanelContent = ({ devTools }) => {
                     />
                 </label>
             ))}
+            <button onClick={() => runAction(devTools.adapters.backgroundTasks.runTask)}>
+                Run background sync
+            </button>
+            <h2>Notices</h2>
+            <ShownNotices notifications={devTools.adapters.notifications} />
             {error && <p role="alert">{error.message}</p>}
         </>
     );

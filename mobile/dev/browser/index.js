@@ -3,6 +3,8 @@ import { createRoot } from 'react-dom/client';
 import App from '../../App';
 import { clock } from '../../src/adapters/clock';
 import { getAppContext } from '../../src/services/appContext';
+import { registerBackgroundSync } from '../../src/services/backgroundSync';
+import { startCrashReports } from '../../src/services/crashReports';
 import { createSimulatedTransport } from '../ring/simulatedTransport';
 import { createDeviceStore } from '../standIns/deviceStore';
 import { signInWithTestLogin } from '../testLogins';
@@ -13,6 +15,9 @@ const deviceStore = createDeviceStore();
 const { ring: simulatedRing, ringTransport } = createSimulatedTransport({ clock, deviceStore });
 const adapters = createBrowserAdapters({ deviceStore, ringTransport });
 const appContext = getAppContext(adapters);
+
+startCrashReports(appContext);
+registerBackgroundSync(appContext);
 
 /** The dev panel and the end-to-end tests control the preview through this object. */
 window.devTools = {

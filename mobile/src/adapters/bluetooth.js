@@ -1,12 +1,15 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { PermissionsAndroid, Platform } from 'react-native';
-import { BleErrorCode, BleManager, State } from 'react-native-ble-plx';
+import { BleErrorCode, BleManager, ScanMode, State } from 'react-native-ble-plx';
 
 import { BLUETOOTH_STATE_ERROR_CODES, RingErrorCode } from '../ring/ringTransport';
 import { AppError } from '../utils/errors';
 
 // A native timeout, because Android suspends JavaScript timers during a background sync.
 const CONNECT_TIMEOUT_MS = 10000;
+
+// Android's default mode listens for a tenth of the time, and can miss a ring in a short scan.
+const SCAN_OPTIONS = { scanMode: ScanMode.LowLatency };
 
 // Unknown and Resetting are transient and have no entry.
 const STATES = {
@@ -96,7 +99,7 @@ const startScan = ({ connectedServiceUuid, onDevice, onError }) => {
         .connectedDevices([connectedServiceUuid])
         .then((devices) => devices.forEach(reportDevice), reportError);
     getManager()
-        .startDeviceScan(null, null, (error, device) =>
+        .startDeviceScan(null, SCAN_OPTIONS, (error, device) =>
             error ? reportError(error) : reportDevice(device),
         )
         .catch(reportError);
@@ -127,16 +130,14 @@ const createLink = (device, services) => {
                 .writeCharacteristicWithResponseForService(serviceUuid, uuid, fromByteArray(bytes))
                 .catch(throwAppError),
         subscribeToValues: (serviceUuid, uuid, { onValue, onError }) => {
-            subscriptions.push(
-                device.monitorCharacteristicForService(
-                    serviceUuid,
-                    uuid,
-                    (error, characteristic) =>
-                        error
-                            ? onError(toAppError(error))
-                            : onValue(toByteArray(characteristic.value ?? '')),
-                ),
-            );
+            const listener = (error, characteristic) => {
+                if (!error) {
+                    onValue(toByteArray(characteristic.value ?? ''));
+                } else if (error.errorCode !== BleErrorCode.OperationCancelled) {
+                    onError(toAppError(error));
+                }
+            };
+            subscriptions.push(device.monitorCharacteristicForService(serviceUuid, uuid, listener));
         },
         disconnect: async () => {
             await disconnectDevice(device.id);

@@ -28,7 +28,7 @@ export const databaseFiles = {
 
     /** Also deletes the journal files, whose names begin with `name`. */
     deleteDatabase: async (name) => {
-        const files = await readDir(DIRECTORY);
+        const files = (await exists(DIRECTORY)) ? await readDir(DIRECTORY) : [];
         await Promise.all(
             files.filter((file) => file.name.startsWith(name)).map((file) => unlink(file.path)),
         );

@@ -12,3 +12,6 @@ export const NOTICE_KINDS = {
 };
 
 export const getNoticeSettingName = (kind) => `notices.${kind}`;
+
+export const isKindEnabled = (settings, kind) =>
+    settings[getNoticeSettingName(kind)] ?? NOTICE_KINDS[kind].isOnByDefault;

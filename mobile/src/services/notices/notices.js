@@ -4,7 +4,7 @@ import { reportError } from '../crashReports';
 import { savePreferences } from '../preferences';
 import { invalidateQueries } from '../queryInvalidation';
 import { saveSettings } from '../settings';
-import { NOTICE_KINDS, getNoticeSettingName } from './noticeKinds';
+import { NOTICE_KINDS, getNoticeSettingName, isKindEnabled } from './noticeKinds';
 
 /**
  * @typedef {object} Notice
@@ -28,7 +28,7 @@ const enqueueOperation = (context, operation) => {
 };
 
 export const isNoticeEnabled = async ({ database }, kind) =>
-    (await getSettings(database))[getNoticeSettingName(kind)] ?? NOTICE_KINDS[kind].isOnByDefault;
+    isKindEnabled(await getSettings(database), kind);
 
 const enqueueNotice = (context, notice, deliverNotification) =>
     enqueueOperation(context, async () => {
@@ -86,10 +86,12 @@ export const requestNoticePermission = async (context) => {
 };
 
 export const setNoticeEnabled = async (context, { kind, isEnabled }) => {
-    await saveSettings(context, { [getNoticeSettingName(kind)]: isEnabled });
+    // Requested first, because saving the setting schedules the kind's notices.
     if (isEnabled) {
         await requestNoticePermission(context);
-    } else {
+    }
+    await saveSettings(context, { [getNoticeSettingName(kind)]: isEnabled });
+    if (!isEnabled) {
         await enqueueOperation(context, (notifications) => notifications.cancelScheduledKind(kind));
     }
 };
