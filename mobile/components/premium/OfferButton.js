@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../src/hooks/useIsOnline';
 import Button from '../Button';
 
 /** While a purchase is unverified or pending, the button cannot start a second one. */
 const OfferButton = ({ offer, plan }) => {
     const { t } = useTranslation();
-    const isDisabled = !useIsOnline() || offer.isRestoring;
+    const isDisabled = !offer.isOnline || offer.isRestoring;
 
     if (offer.hasVerificationFailed) {
         return (

@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { PurchaseErrorCode } from '../../src/domain/premium';
-import { useIsOnline } from '../../src/hooks/useIsOnline';
 import { formatError } from '../../src/utils/format';
 import Banner from '../Banner';
 import OfflineBanner from '../OfflineBanner';
 
 const OfferStatusBanner = ({ offer }) => {
     const { t } = useTranslation();
-    const isOnline = useIsOnline();
     const error = offer.error ?? offer.plansQuery.error;
 
-    if (!isOnline) {
+    if (!offer.isOnline) {
         return (
             <OfflineBanner
                 text={t(

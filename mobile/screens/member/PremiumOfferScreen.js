@@ -37,7 +37,7 @@ const PremiumOfferScreen = ({ route }) => {
                     action={{
                         title: t('premium.restore'),
                         isLoading: offer.isRestoring,
-                        isDisabled: offer.isPurchasing,
+                        isDisabled: offer.isPurchasing || !offer.isOnline,
                         onPress: offer.restorePurchases,
                     }}
                 />
@@ -46,15 +46,18 @@ const PremiumOfferScreen = ({ route }) => {
                 <>
                     <OfferStatusBanner offer={offer} />
                     <OfferButton offer={offer} plan={selectedPlan} />
-                    <AppText variant="caption" color="textMedium" align="center">
-                        {t('premium.renewalSummary')}
-                    </AppText>
+                    <View style={styles.terms}>
+                        <AppText variant="caption" color="textMedium" align="center">
+                            {t('premium.renewalTerms')}
+                        </AppText>
+                        <LegalLinks />
+                    </View>
                 </>
             }
         >
             {!isCompact && (
                 <View style={styles.artwork}>
-                    <RingIllustration size={116} />
+                    <RingIllustration size={120} />
                 </View>
             )}
             <AppText role="heading" variant={isCompact ? 'value' : 'title'} align="center">
@@ -62,26 +65,21 @@ const PremiumOfferScreen = ({ route }) => {
             </AppText>
             <BenefitList firstFeature={feature} />
             {isLoadingPlans && <Skeleton rowCount={2} />}
-            {plans && (
+            {plans && !offer.hasVerificationFailed && !offer.isPaymentPending && (
                 <PlanSelector
                     plans={plans}
                     selectedPlan={selectedPlan}
                     onSelect={setSelectedPlanId}
                 />
             )}
-            <View style={styles.terms}>
-                <AppText variant="caption" color="textLow" align="center">
-                    {t('premium.renewalTerms')}
-                </AppText>
-                <LegalLinks />
-            </View>
         </DarkScreen>
     );
 };
 
 const styles = StyleSheet.create({
-    artwork: { alignItems: 'center', marginTop: -4 },
-    terms: { flexGrow: 1, justifyContent: 'flex-end', marginBottom: -24 },
+    artwork: { alignItems: 'center' },
+    // The links' touch targets already provide the bottom spacing.
+    terms: { marginTop: 2, marginBottom: -12 },
 });
 
 export default PremiumOfferScreen;

@@ -11,6 +11,7 @@ import {
 } from '../services/premium/purchases';
 import { getPremiumStore } from '../stores/premiumStore';
 import { useAppContext } from './useAppContext';
+import { useIsOnline } from './useIsOnline';
 import { usePremium } from './usePremium';
 import { useServiceMutation, useServiceQuery } from './useService';
 import { useToast } from './useToast';
@@ -51,6 +52,7 @@ const useCloseOnPremium = () => {
 };
 
 export const usePremiumOffer = () => {
+    const isOnline = useIsOnline();
     const plansQuery = useServiceQuery(['premiumPlans'], loadPlans);
     const { purchase, isPaymentPending, hasVerificationFailed } = useUnverifiedPurchase();
     // One mutation serves all three operations, so that each clears the previous error.
@@ -63,6 +65,7 @@ export const usePremiumOffer = () => {
     return {
         plansQuery,
         error,
+        isOnline,
         isPaymentPending,
         hasVerificationFailed,
         isRestoring: isPending && variables.service === restorePremium,
