@@ -2,7 +2,7 @@ from typing import Annotated, cast
 
 from fastapi import APIRouter, Depends, Request
 
-from app.dependencies import AppSettings, CurrentAccount, CurrentMember, DatabaseSession
+from app.dependencies import CurrentAccount, CurrentMember, DatabaseSession
 from app.schemas.entitlement import EntitlementResponse, PurchaseVerificationRequest
 from app.services.entitlements import load_entitlement
 from app.services.purchases import verify_purchase
@@ -25,7 +25,6 @@ async def verify_entitlement(
     body: PurchaseVerificationRequest,
     member: CurrentMember,
     session: DatabaseSession,
-    settings: AppSettings,
     verifiers: Annotated[Verifiers, Depends(get_verifiers)],
 ) -> EntitlementResponse:
     """Records a bought or restored purchase and returns the account's entitlement. Idempotent.
@@ -39,7 +38,6 @@ async def verify_entitlement(
     """
     await verify_purchase(
         session,
-        settings,
         verifiers,
         account_id=member.id,
         store=body.store,

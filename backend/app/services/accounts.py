@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
@@ -7,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.errors import ApiError, NotFoundError
 from app.models.account import Account, Role
 from app.models.trainer import Trainer
+from app.services.account_lock import lock_account
 from app.services.coaching.access import has_party
 from app.services.coaching.connections import end_connections
 from app.services.coaching.profiles import lock_profile, rename_trainer
@@ -19,15 +21,22 @@ class AlreadyRegisteredError(ApiError):
 
 
 async def get_or_create_account(session: AsyncSession, *, email: str) -> Account:
-    await session.execute(insert(Account).values(email=email).on_conflict_do_nothing())
-    return (await session.scalars(select(Account).where(Account.email == email))).one()
+    # Unlike DO NOTHING, DO UPDATE locks and returns an existing row.
+    accounts = await session.scalars(
+        insert(Account)
+        .values(email=email)
+        .on_conflict_do_update(index_elements=[Account.email], set_={"role": Account.role})
+        .returning(Account)
+    )
+    return accounts.one()
 
 
 async def register_account(
     session: AsyncSession, *, account: Account, display_name: str, role: Role
 ) -> None:
     """Repeating a registration with the same `role` changes nothing, so a client can retry."""
-    await session.refresh(account, with_for_update=True)
+    await lock_account(session, account.id)
+    await session.refresh(account)
     if account.role is None:
         account.role = role
         account.display_name = display_name
@@ -54,7 +63,12 @@ async def rename_account(session: AsyncSession, *, account: Account, display_nam
         account.display_name = display_name
 
 
+async def disconnect_account(session: AsyncSession, *, account_id: UUID) -> None:
+    """Signs out every device, and ends the account's connections."""
+    await revoke_account_tokens(session, account_id=account_id)
+    await end_connections(session, has_party(account_id))
+
+
 async def suspend_account(session: AsyncSession, *, account: Account) -> None:
     account.suspended_at = datetime.now(UTC)
-    await revoke_account_tokens(session, account_id=account.id)
-    await end_connections(session, has_party(account.id))
+    await disconnect_account(session, account_id=account.id)

@@ -19,7 +19,7 @@ from app.services.entitlements import require_premium
 from app.services.meals.allergies import find_safe_recipes, find_unmatched_allergies
 from app.services.meals.planner import find_alternatives, plan_week
 from app.services.meals.types import Slot
-from app.services.rate_limits import RateLimit, consume_rate_limit
+from app.services.rate_limits import RateLimit, commit_rate_limit
 
 PLAN_LIMIT = RateLimit("meal_plans_per_hour", 30, timedelta(hours=1))
 ALTERNATIVES_LIMIT = RateLimit("meal_alternatives_per_hour", 200, timedelta(hours=1))
@@ -27,9 +27,7 @@ ALTERNATIVES_LIMIT = RateLimit("meal_alternatives_per_hour", 200, timedelta(hour
 
 async def authorize_planning(session: AsyncSession, limit: RateLimit, *, account: Account) -> None:
     await require_premium(session, account=account)
-    await consume_rate_limit(session, limit, subject=str(account.id))
-    # Releases the database connection before planning, and counts a request that then fails.
-    await session.commit()
+    await commit_rate_limit(session, limit, account_id=account.id)
 
 
 def build_meal_plan(request: MealPlanRequest, random: Random) -> MealPlanResponse:

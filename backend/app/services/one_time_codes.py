@@ -4,11 +4,13 @@ import secrets
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.config import Settings
 from app.errors import ApiError, RateLimitedError
 from app.models.one_time_code import OneTimeCode
+from app.models.rate_limit import RateLimitWindow
 from app.services.mail import Mailer, MailUnavailableError
 from app.services.rate_limits import RateLimit, consume_rate_limit, refund_rate_limit
 
@@ -46,6 +48,8 @@ class CodePurpose:
 
 
 SIGN_IN = CodePurpose("sign_in", "sign in to Ringside")
+DELETE_ACCOUNT = CodePurpose("delete_account", "delete your Ringside account for good")
+PURPOSES = (SIGN_IN, DELETE_ACCOUNT)
 
 
 def compute_digest(settings: Settings, *parts: str) -> bytes:
@@ -122,3 +126,11 @@ async def redeem_code(
 
     await refund_rate_limit(session, FAILURE_LIMIT, subject=address_key)
     await session.delete(stored_code)
+
+
+async def delete_address_records(session: AsyncSession, settings: Settings, *, email: str) -> None:
+    """Deletes the pending codes and the rate limit windows of `email`."""
+    digests = [compute_digest(settings, purpose.name, email) for purpose in PURPOSES]
+    await session.execute(delete(OneTimeCode).where(OneTimeCode.subject_digest.in_(digests)))
+    address_key = compute_digest(settings, email).hex()
+    await session.execute(delete(RateLimitWindow).filter_by(subject=address_key))

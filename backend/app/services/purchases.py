@@ -13,12 +13,10 @@ from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.config import Settings
 from app.errors import ApiError, UnauthorizedError
 from app.models.account import Account
 from app.models.purchase import Purchase, Store
-from app.services.one_time_codes import compute_digest
-from app.services.rate_limits import RateLimit, consume_rate_limit
+from app.services.rate_limits import RateLimit, commit_rate_limit
 from app.services.stores.verifier import (
     PurchaseStatus,
     ReceiptVerifier,
@@ -153,7 +151,6 @@ async def claim_purchase(
 
 async def verify_purchase(
     session: AsyncSession,
-    settings: Settings,
     verifiers: Verifiers,
     *,
     account_id: UUID,
@@ -161,11 +158,7 @@ async def verify_purchase(
     purchase_token: str,
 ) -> None:
     verifier = get_verifier(verifiers, store)
-    # A digest, because a rate limit window outlives the deletion of its account.
-    subject = compute_digest(settings, str(account_id)).hex()
-    await consume_rate_limit(session, VERIFICATION_LIMIT, subject=subject)
-    # Counts refused receipts too, and releases the database connection during the store request.
-    await session.commit()
+    await commit_rate_limit(session, VERIFICATION_LIMIT, account_id=account_id)
 
     checked_at = datetime.now(UTC)
     status = await await_store_status(verifier.verify_receipt(purchase_token))

@@ -3,12 +3,14 @@
 import math
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import text, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.errors import RateLimitedError
 from app.models.rate_limit import RateLimitWindow
+from app.services.account_lock import lock_account
 
 # Textual SQL, because SQLAlchemy compiles an ON CONFLICT construct again on every execution.
 INCREMENT_WINDOW = text("""
@@ -41,6 +43,14 @@ async def consume_rate_limit(session: AsyncSession, limit: RateLimit, *, subject
     window = (await session.execute(INCREMENT_WINDOW, parameters)).one()
     if window.request_count > limit.max_requests:
         raise limit.error_type(limit.name, math.ceil((window.expires_at - now).total_seconds()))
+
+
+async def commit_rate_limit(session: AsyncSession, limit: RateLimit, *, account_id: UUID) -> None:
+    """Counts a request even if it then fails, and releases the connection before slow work."""
+    # `subject` is no foreign key, so only the lock prevents a window for a deleted account.
+    await lock_account(session, account_id)
+    await consume_rate_limit(session, limit, subject=str(account_id))
+    await session.commit()
 
 
 async def refund_rate_limit(session: AsyncSession, limit: RateLimit, *, subject: str) -> None:

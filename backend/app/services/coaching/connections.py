@@ -13,6 +13,7 @@ from app.models.connection import OPEN_STATES, Connection, ConnectionState
 from app.models.trainer import IS_TRAINER_VERIFIED, Trainer
 from app.schemas.connection import ConnectionAction, SharingUpdate
 from app.schemas.event import ChangeEvent
+from app.services.account_lock import lock_account
 from app.services.coaching.access import load_connection, require_active
 from app.services.coaching.directory import load_trainer_detail
 from app.services.coaching.summaries import set_shared_categories
@@ -71,13 +72,6 @@ TRANSITIONS = {
 }
 
 
-async def lock_member(session: AsyncSession, member_id: UUID) -> None:
-    """Serializes the member's requests, accepts and blocks."""
-    await session.execute(
-        select(Account.id).where(Account.id == member_id).with_for_update(key_share=True)
-    )
-
-
 async def publish_connection_change(session: AsyncSession, connection: Connection) -> None:
     event = ChangeEvent(type="connection", connection_id=connection.id)
     await publish_event(session, event, account_ids=connection.party_ids)
@@ -97,7 +91,7 @@ async def validate_activation(session: AsyncSession, *, member_id: UUID, trainer
 async def request_connection(
     session: AsyncSession, *, member: Account, trainer_id: UUID, note: str
 ) -> Connection:
-    await lock_member(session, member.id)
+    await lock_account(session, member.id)
     trainer = await load_trainer_detail(session, member=member, trainer_id=trainer_id)
     select_pair = select(Connection.id).filter_by(member_id=member.id, trainer_id=trainer_id)
     if await session.scalar(select_pair.where(Connection.state.in_(OPEN_STATES))):
@@ -124,7 +118,7 @@ async def apply_action(
     connection = await load_connection(session, account=account, connection_id=connection_id)
     if account.role not in transition.roles:
         raise WrongRoleError(f"Role {account.role} cannot apply action {action}")
-    await lock_member(session, connection.member_id)
+    await lock_account(session, connection.member_id)
     connection = await load_connection(
         session, account=account, connection_id=connection_id, for_update=True
     )

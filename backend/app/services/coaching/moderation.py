@@ -16,8 +16,9 @@ from app.models.message import Message
 from app.models.moderation import Block, Report
 from app.models.trainer import IS_TRAINER_VERIFIED, Trainer
 from app.schemas.moderation import BlockResponse, ReportRequest
+from app.services.account_lock import lock_account
 from app.services.coaching.access import has_party
-from app.services.coaching.connections import end_connections, lock_member
+from app.services.coaching.connections import end_connections
 from app.services.rate_limits import RateLimit, consume_rate_limit
 
 REPORT_LIMIT = RateLimit("reports_per_day", 20, timedelta(days=1))
@@ -36,7 +37,8 @@ async def require_known_party(session: AsyncSession, *, account: Account, other_
 
 
 async def create_block(session: AsyncSession, *, blocker: Account, blocked_id: UUID) -> None:
-    await lock_member(session, blocker.id if blocker.role is Role.MEMBER else blocked_id)
+    member_id = blocker.id if blocker.role is Role.MEMBER else blocked_id
+    await lock_account(session, member_id)
     await require_known_party(session, account=blocker, other_id=blocked_id)
     await session.execute(
         insert(Block).values(blocker_id=blocker.id, blocked_id=blocked_id).on_conflict_do_nothing()

@@ -11,6 +11,7 @@ from app.errors import ApiError, InvalidRequestError, NotFoundError
 from app.models.account import Account, Role
 from app.models.trainer import ReviewState, Trainer, TrainerStatus
 from app.schemas.trainer import Certification, TrainerProfileRequest, TrainerProfileResponse
+from app.services.account_lock import lock_account
 from app.services.coaching.directory import SELECT_TRAINERS, build_search_name, describe_trainer
 from app.services.coaching.uploads import (
     delete_upload,
@@ -18,7 +19,7 @@ from app.services.coaching.uploads import (
     encode_photo,
     write_upload,
 )
-from app.services.rate_limits import RateLimit, consume_rate_limit
+from app.services.rate_limits import RateLimit, commit_rate_limit
 
 UPLOAD_LIMIT = RateLimit("uploads_per_hour", 30, timedelta(hours=1))
 
@@ -29,7 +30,11 @@ class CertificationExpiredError(ApiError):
 
 
 async def lock_profile(session: AsyncSession, *, account: Account) -> Trainer:
-    """Creates the empty profile on a trainer's first access."""
+    """Creates the empty profile on a trainer's first access.
+
+    Files are written under this lock, so that none is written after the account's deletion.
+    """
+    await lock_account(session, account.id)
     if account.role is Role.TRAINER:
         search_name = build_search_name(str(account.display_name))
         await session.execute(
@@ -111,23 +116,19 @@ async def save_profile(
     return trainer
 
 
-async def count_upload(session: AsyncSession, *, account: Account) -> None:
-    await consume_rate_limit(session, UPLOAD_LIMIT, subject=str(account.id))
-    # Counts a refused file too, and releases the database connection while the file is processed.
-    await session.commit()
-
-
 async def replace_photo(
     session: AsyncSession, settings: Settings, *, account: Account, content: bytes | None
 ) -> Trainer:
     """Removes the photo when `content` is None."""
-    file_name = None
+    photo = None
     if content is not None:
-        await count_upload(session, account=account)
+        await commit_rate_limit(session, UPLOAD_LIMIT, account_id=account.id)
         photo = await asyncio.to_thread(encode_photo, content)
-        file_name = await write_upload(settings, account.id, content=photo, suffix=".jpg")
 
     trainer = await lock_profile(session, account=account)
+    file_name = None
+    if photo is not None:
+        file_name = await write_upload(settings, account.id, content=photo, suffix=".jpg")
     previous_file_name, trainer.photo_file_name = trainer.photo_file_name, file_name
     resubmit_unless_verified(trainer)
     await commit_and_delete_upload(session, settings, account=account, file_name=previous_file_name)
@@ -137,11 +138,11 @@ async def replace_photo(
 async def replace_certificate(
     session: AsyncSession, settings: Settings, *, account: Account, content: bytes
 ) -> Trainer:
-    await count_upload(session, account=account)
+    await commit_rate_limit(session, UPLOAD_LIMIT, account_id=account.id)
     suffix = detect_certificate_suffix(content)
-    file_name = await write_upload(settings, account.id, content=content, suffix=suffix)
 
     trainer = await lock_profile(session, account=account)
+    file_name = await write_upload(settings, account.id, content=content, suffix=suffix)
     previous_file_name, trainer.certificate_file_name = trainer.certificate_file_name, file_name
     request_review(trainer)
     await commit_and_delete_upload(session, settings, account=account, file_name=previous_file_name)

@@ -1,5 +1,7 @@
 """Validates and stores trainers' files, in one directory per account."""
 
+import asyncio
+import shutil
 from contextlib import suppress
 from io import BytesIO
 from pathlib import Path
@@ -70,3 +72,8 @@ async def write_upload(settings: Settings, account_id: UUID, *, content: bytes, 
 async def delete_upload(settings: Settings, account_id: UUID, *, file_name: str) -> None:
     with suppress(FileNotFoundError):
         await aiofiles.os.remove(get_account_directory(settings, account_id) / file_name)
+
+
+async def delete_account_directory(settings: Settings, account_id: UUID) -> None:
+    with suppress(FileNotFoundError):
+        await asyncio.to_thread(shutil.rmtree, get_account_directory(settings, account_id))
