@@ -25,6 +25,16 @@ export const runTransaction = async (database, operation) => {
     return result;
 };
 
+const listParameters = (rows, columns) => {
+    const parameters = [];
+    for (const row of rows) {
+        for (const column of columns) {
+            parameters.push(row[column] ?? null);
+        }
+    }
+    return parameters;
+};
+
 /** `table` and the keys of the first row become SQL identifiers and must not come from input. */
 export const insertRows = async (transaction, table, rows, conflictClause = '') => {
     if (rows.length === 0) {
@@ -38,7 +48,7 @@ export const insertRows = async (transaction, table, rows, conflictClause = '') 
         await transaction.execute(
             `INSERT INTO ${table} (${columns.join(',')})
              VALUES ${chunk.map(() => placeholders).join(',')} ${conflictClause}`,
-            chunk.flatMap((row) => columns.map((column) => row[column] ?? null)),
+            listParameters(chunk, columns),
         );
     }
 };

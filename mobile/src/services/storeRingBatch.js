@@ -3,8 +3,11 @@ import { upsertSleepRecords } from '../database/sleep';
 import { upsertStepBuckets } from '../database/stepBuckets';
 import { estimateActiveMinutes } from '../domain/activity';
 import { prepareHeartSamples } from '../domain/heartSamples';
-import { addDays } from '../utils/dates';
+import { HOUR_MS, addDays, toLocalDate } from '../utils/dates';
 import { deriveDailyValues } from './deriveDailyValues';
+
+/** New sleep can turn naps from this long before it into part of a night. */
+const NAP_MARGIN_MS = 12 * HOUR_MS;
 
 /** @param {import('../ring/ringTransport').RingBatch} batch */
 export const storeRingBatch = async (transaction, batch, now) => {
@@ -17,7 +20,10 @@ export const storeRingBatch = async (transaction, batch, now) => {
     await upsertStepBuckets(transaction, stepBuckets);
     await upsertSleepRecords(transaction, sleepRecords);
 
-    // New sleep can join a nap of the date before, or belong to the date after.
-    const [firstDate] = [batch.date, ...sleepRecords.map(({ date }) => date)].sort();
-    await deriveDailyValues(transaction, addDays(firstDate, -1), addDays(batch.date, 1));
+    const sleepDates = sleepRecords.map(({ start, utcOffset }) =>
+        toLocalDate(start - NAP_MARGIN_MS, utcOffset),
+    );
+    const [firstDate] = [batch.date, ...sleepDates].sort();
+    // A night that ends in the evening belongs to the next date.
+    await deriveDailyValues(transaction, firstDate, addDays(batch.date, 1));
 };
