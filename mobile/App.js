@@ -10,6 +10,7 @@ import ToastHost from './components/ToastHost';
 import RootNavigator from './navigation/RootNavigator';
 import { AppContext } from './src/hooks/useAppContext';
 import { usePreference } from './src/hooks/usePreference';
+import { useSession } from './src/hooks/useSession';
 import { i18n } from './src/i18n';
 import { getAppContext } from './src/services/appContext';
 import { restoreSession } from './src/services/session';
@@ -17,6 +18,7 @@ import { ThemeProvider } from './src/theme';
 
 const ThemedApp = () => {
     const appearance = usePreference('appearance');
+    const contextId = useSession((session) => session.accountContext?.contextId);
     const systemScheme = useColorScheme();
     const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
 
@@ -24,7 +26,7 @@ const ThemedApp = () => {
         <ThemeProvider name={isDark ? 'dark' : 'light'}>
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
             <ErrorBoundary>
-                <RootNavigator />
+                <RootNavigator key={contextId} />
             </ErrorBoundary>
             <ToastHost />
         </ThemeProvider>

@@ -2,9 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
-import IconTile from '../IconTile';
-import ListRow from '../ListRow';
-import RowGroup from '../RowGroup';
+import TopicList from '../TopicList';
 
 const TOPICS = [
     { name: 'models', icon: 'check-decagram-outline', color: 'positive' },
@@ -21,16 +19,7 @@ const SupportedRingsSheet = (sheetProps) => {
             footer={<Button title={t('common.actions.done')} onPress={sheetProps.onClose} />}
             {...sheetProps}
         >
-            <RowGroup isPlain>
-                {TOPICS.map(({ name, icon, color }) => (
-                    <ListRow
-                        key={name}
-                        leading={<IconTile icon={icon} color={color} />}
-                        title={t(`ring.supported.${name}.title`)}
-                        subtitle={t(`ring.supported.${name}.text`)}
-                    />
-                ))}
-            </RowGroup>
+            <TopicList isPlain textKey="ring.supported" topics={TOPICS} />
         </BottomSheet>
     );
 };

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { CALIBRATION_NIGHTS } from '../../src/domain/recovery';
 import { useGreeting } from '../../src/hooks/useGreeting';
 import { useSyncStatus } from '../../src/hooks/useRing';
-import { MISSING_VALUE } from '../../src/utils/format';
-import { ADVICE_COLORS, formatRecoveryReason } from '../../src/utils/recoveryText';
+import { describeRecovery } from '../../src/utils/recoveryDisplay';
 import AppText from '../AppText';
 import HeroCard from '../HeroCard';
 import MetricValue from '../MetricValue';
@@ -20,37 +18,6 @@ const describeFirstSync = (t, progress) => ({
     title: t('today.firstSync.title'),
     text: t('today.firstSync.text'),
 });
-
-const describeRecovery = (t, recovery) => {
-    if (recovery.status === 'calibrating') {
-        const { nightCount } = recovery;
-        return {
-            progress: nightCount / CALIBRATION_NIGHTS,
-            color: 'brand',
-            value: nightCount,
-            caption: t('today.calibrating.caption', { count: nightCount }),
-            title: t('today.calibrating.title', { nightCount, total: CALIBRATION_NIGHTS }),
-            text: t('today.calibrating.text', { count: CALIBRATION_NIGHTS - nightCount }),
-        };
-    }
-    if (recovery.status === 'noNight') {
-        return {
-            progress: 0,
-            value: MISSING_VALUE,
-            caption: t('today.recovery'),
-            title: t('today.noNight.title'),
-            text: t('today.noNight.text'),
-        };
-    }
-    return {
-        progress: recovery.score / 100,
-        color: ADVICE_COLORS[recovery.advice],
-        value: recovery.score,
-        caption: t('today.recovery'),
-        title: t(`today.advice.${recovery.advice}`),
-        text: formatRecoveryReason(recovery),
-    };
-};
 
 const RecoveryHero = ({ ring, recovery, onPress }) => {
     const { t } = useTranslation();

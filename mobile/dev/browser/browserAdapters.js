@@ -5,6 +5,9 @@ import wasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
 import { clock } from '../../src/adapters/clock';
 import { createStandIns } from '../standIns';
 import { createSqlJsDatabaseFiles } from '../standIns/sqlJsDatabase';
+import { createBrowserBilling } from './browserBilling';
+import { createBrowserFiles } from './browserFiles';
+import { browserMediaPicker } from './browserMediaPicker';
 import { createBrowserServer } from './browserServer';
 
 const API_URL = import.meta.env.VITE_API_URL ?? 'http://127.0.0.1:8000';
@@ -17,13 +20,16 @@ const browserStorage = {
 
 export const createBrowserAdapters = ({ deviceStore, ringTransport }) => ({
     ...createStandIns(deviceStore),
+    billing: createBrowserBilling(deviceStore),
     clock,
     databaseFiles: createSqlJsDatabaseFiles({
         loadSqlJs: () => initSqlJs({ locateFile: () => wasmUrl }),
         files: { get, set, delete: del },
         savesEachCommit: true,
     }),
+    files: createBrowserFiles(),
     keyValueStorage: browserStorage,
+    mediaPicker: browserMediaPicker,
     ringTransport,
     secureStorage: browserStorage,
     server: createBrowserServer(API_URL, deviceStore),

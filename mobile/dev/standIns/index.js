@@ -1,5 +1,11 @@
+import { createBackgroundTasksStandIn } from './backgroundTasks';
+import { createBillingStandIn } from './billing';
 import { createCrashReporterStandIn } from './crashReporter';
 import { subscribeToValue } from './deviceStore';
+import { createFilesStandIn } from './files';
+import { createMediaPickerStandIn } from './mediaPicker';
+import { createNotificationsStandIn } from './notifications';
+import { createShareStandIn } from './share';
 
 const createMemoryStorage = () => {
     const items = new Map();
@@ -20,13 +26,19 @@ export const createStandIns = (deviceStore) => ({
         subscribe: (listener) =>
             subscribeToValue(deviceStore, (state) => state.isAppActive, listener),
     },
+    backgroundTasks: createBackgroundTasksStandIn(),
+    billing: createBillingStandIn(deviceStore),
     crashReporter: createCrashReporterStandIn(),
+    files: createFilesStandIn(),
     keyValueStorage: createMemoryStorage(),
+    mediaPicker: createMediaPickerStandIn(),
     network: {
         isOnline: () => deviceStore.getState().isOnline,
         subscribe: (listener) => subscribeToValue(deviceStore, (state) => state.isOnline, listener),
     },
+    notifications: createNotificationsStandIn(deviceStore),
     secureStorage: createMemoryStorage(),
+    share: createShareStandIn(),
     // Opening a settings page acts as a user who grants what the app asked for and returns.
     system: {
         locale: 'en-GB',

@@ -7,6 +7,7 @@ import ListRow from '../../components/ListRow';
 import PageTitle from '../../components/PageTitle';
 import BatteryBadge from '../../components/ring/BatteryBadge';
 import RingIllustration from '../../components/ring/RingIllustration';
+import ShareSyncLogRow from '../../components/ring/ShareSyncLogRow';
 import SyncBanner from '../../components/ring/SyncBanner';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
@@ -80,6 +81,7 @@ const RingScreen = ({ navigation }) => {
                 onPress={() => syncRing(context)}
             />
             <RowGroup>
+                <ShareSyncLogRow />
                 <ListRow
                     icon="link-variant-off"
                     title={t('ring.unpair.action')}

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import ErrorState from '../../components/ErrorState';
+import TodayMealsCard from '../../components/meals/TodayMealsCard';
 import MemberHeader from '../../components/MemberHeader';
 import OfflineBanner from '../../components/OfflineBanner';
 import SyncBanner from '../../components/ring/SyncBanner';
 import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
 import MetricGrid from '../../components/today/MetricGrid';
 import PairRingHero from '../../components/today/PairRingHero';
 import RecoveryHero from '../../components/today/RecoveryHero';
+import TodayWorkoutCard from '../../components/training/TodayWorkoutCard';
 import { useNow, useToday } from '../../src/hooks/useClock';
 import { usePullToSync, useRing, useSyncStatus } from '../../src/hooks/useRing';
 import { useTodayOverview } from '../../src/hooks/useTodayOverview';
@@ -55,6 +58,9 @@ const TodayScreen = ({ navigation }) => {
                         <PairRingHero />
                     )}
                     <MetricGrid overview={overview} hasRing={ring !== null} />
+                    <SectionHeader title={t('today.plan')} />
+                    <TodayWorkoutCard />
+                    <TodayMealsCard />
                 </>
             )}
         </Screen>

@@ -10,3 +10,7 @@ export const putRegistration = async (api, body) =>
  * @returns {Promise<import('./schema').AccountResponse>}
  */
 export const patchAccount = async (api, body) => (await api.patch('/account', body)).data;
+
+export const deleteAccountRecords = async (api) => {
+    await api.delete('/account');
+};

@@ -7,6 +7,16 @@ export const upsertSleepRecords = (transaction, records) =>
         records.map((record) => ({ ...record, segments: JSON.stringify(record.segments) })),
     );
 
+/** Takes rows as they are stored. Of two records with one start, the longer stays. */
+export const mergeSleepRecordRows = (transaction, rows) =>
+    insertRows(
+        transaction,
+        'sleep_records',
+        rows,
+        `ON CONFLICT DO UPDATE SET segments = excluded.segments, endUtcOffset = excluded.endUtcOffset
+         WHERE excluded.segments ->> '$[#-1].end' > segments ->> '$[#-1].end'`,
+    );
+
 /** Returns the records that begin in the interval. */
 export const listSleepRecords = async (executor, { start, end }) => {
     const rows = await selectRows(

@@ -12,9 +12,12 @@ import { fromProfileFields, parseOtherAllergies, toProfileFields } from '../doma
 import { CM_PER_INCH, fromKilograms, getWeightUnit, splitInches } from '../domain/units';
 import { i18n } from '../i18n';
 import { isInRange } from '../utils/math';
+import { countCodePoints } from '../utils/text';
 import { useToday } from './useClock';
+import { useAccount } from './useSession';
 import { useUnits } from './useSettings';
 
+const MAX_NAME_LENGTH = 60;
 const REQUIRED_CHOICES = ['goal', 'sex', 'activityLevel'];
 
 const formatHeightError = (units) =>
@@ -31,6 +34,16 @@ export const formatWeightError = (units) =>
         max: Math.floor(fromKilograms(WEIGHT_KG_RANGE.max, units)),
         unit: i18n.t(`common.units.${getWeightUnit(units)}`),
     });
+
+export const findNameError = (name) => {
+    const length = countCodePoints(name.trim());
+    if (length === 0) {
+        return i18n.t('auth.registration.nameRequired');
+    }
+    return length > MAX_NAME_LENGTH
+        ? i18n.t('auth.registration.nameTooLong', { max: MAX_NAME_LENGTH })
+        : undefined;
+};
 
 /** Returns react-hook-form errors by field name. */
 export const validateProfileFields = (fields, today) => {
@@ -56,7 +69,7 @@ export const validateProfileFields = (fields, today) => {
         errors.otherAllergies = { message: i18n.t('profile.errors.otherAllergies', limits) };
     }
     for (const name of REQUIRED_CHOICES.filter((choice) => !fields[choice])) {
-        errors[name] = { message: i18n.t('profile.errors.choiceRequired') };
+        errors[name] = { message: i18n.t(`profile.errors.${name}`) };
     }
     return errors;
 };
@@ -64,9 +77,14 @@ export const validateProfileFields = (fields, today) => {
 export const useProfileForm = (profile) => {
     const today = useToday();
     const units = useUnits();
+    const { displayName } = useAccount();
     return useForm({
         mode: 'all',
-        defaultValues: toProfileFields(profile, units),
-        resolver: (values) => ({ values, errors: validateProfileFields(values, today) }),
+        defaultValues: { ...toProfileFields(profile, units), displayName },
+        resolver: (values) => {
+            const errors = validateProfileFields(values, today);
+            const message = findNameError(values.displayName);
+            return { values, errors: message ? { displayName: { message }, ...errors } : errors };
+        },
     });
 };

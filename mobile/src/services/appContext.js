@@ -7,7 +7,7 @@ import { DEFAULT_PREFERENCES } from './preferences';
  * Services take a context as their first parameter, so they run without React.
  *
  * @typedef {ReturnType<typeof createAppContext>} AppContext
- * @typedef {AppContext & {accountId: string, role: string, api: import('axios').AxiosInstance, database: object}} AccountContext
+ * @typedef {AppContext & {contextId: string, accountId: string, role: string, api: import('axios').AxiosInstance, database: object}} AccountContext
  */
 
 const appContexts = new WeakMap();
@@ -29,6 +29,7 @@ const createAppContext = (adapters) => ({
         accountContext: null,
         storageError: null,
         restoration: null,
+        contextRelease: null,
     })),
     preferencesStore: createStore(() => DEFAULT_PREFERENCES),
     toastStore: createStore(() => ({ toast: null, openSheetCount: 0 })),

@@ -1,6 +1,7 @@
 import { upsertProfile } from '../database/profile';
 import { upsertSettings } from '../database/settings';
 import { runTransaction } from '../database/sql';
+import { renameAccount } from './authentication';
 import { savePreferences } from './preferences';
 import { invalidateQueries } from './queryInvalidation';
 
@@ -10,6 +11,14 @@ export const saveProfile = async (context, { profile, units }) => {
         await upsertSettings(transaction, { units });
     });
     await invalidateQueries(context, 'profile', 'settings');
+};
+
+/** The profile is saved first, so it is stored even if the name cannot reach the server. */
+export const saveProfileAndName = async (context, { displayName, ...profileAndUnits }) => {
+    await saveProfile(context, profileAndUnits);
+    if (displayName.trim() !== context.sessionStore.getState().account.displayName) {
+        await renameAccount(context, displayName);
+    }
 };
 
 /** The marker lies outside the database, so deleting local data does not restart onboarding. */

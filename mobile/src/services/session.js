@@ -1,29 +1,44 @@
 // Opens, restores and closes the signed-in session. Signing in is in authentication.js.
 
+import { v4 as createUuid } from 'uuid';
+
 import { createApiClient } from '../api/client';
 import { runTransaction } from '../database/sql';
 import { i18n } from '../i18n';
 import { deleteAccountDatabase, openAccountDatabase } from './accountDatabase';
 import { reportError } from './crashReports';
+import { cancelAllNotices } from './notices/notices';
 import { loadPreferences, savePreferences } from './preferences';
 import { cancelRingOperations } from './ringConnection';
 import { prefetchSettings } from './settings';
 
 const SESSION_KEY = 'session';
-const SIGNED_OUT = { status: 'signedOut', token: null, account: null, accountContext: null };
+const SIGNED_OUT = { status: 'signedOut', token: null, account: null };
+
+const releaseAccountContext = async (accountContext) => {
+    await cancelRingOperations(accountContext);
+    await cancelAllNotices(accountContext);
+    // Transactions are queued, so an empty one waits for all earlier writes.
+    await runTransaction(accountContext.database, () => {});
+    accountContext.database.close();
+    accountContext.queryClient.removeQueries();
+    await accountContext.adapters.files.deleteFiles();
+};
+
+/** Applies `state` and resolves once the database is closed, also if another caller began that. */
+const deactivateSession = async ({ sessionStore }, state) => {
+    const { accountContext } = sessionStore.getState();
+    sessionStore.setState({ ...state, accountContext: null });
+    if (accountContext) {
+        sessionStore.setState({ contextRelease: releaseAccountContext(accountContext) });
+    }
+    await sessionStore.getState().contextRelease;
+};
 
 /** Forgets the token and closes the account's database, which is never erased here. */
-export const closeSession = async ({ adapters, queryClient, sessionStore }) => {
-    await adapters.secureStorage.removeItem(SESSION_KEY);
-    const { accountContext } = sessionStore.getState();
-    sessionStore.setState(SIGNED_OUT);
-    if (accountContext) {
-        await cancelRingOperations(accountContext);
-        // Transactions are queued, so an empty one waits for all earlier writes.
-        await runTransaction(accountContext.database, () => {});
-        accountContext.database.close();
-    }
-    queryClient.removeQueries({ type: 'inactive' });
+export const closeSession = async (context) => {
+    await context.adapters.secureStorage.removeItem(SESSION_KEY);
+    await deactivateSession(context, SIGNED_OUT);
 };
 
 /** The client sends only this account's token, also if another account signs in meanwhile. */
@@ -61,7 +76,14 @@ const activateSession = async (context, session) => {
     try {
         const database = await openAccountDatabase(context.adapters, accountId);
         const api = createSessionApi(context, session);
-        const accountContext = { ...context, accountId, role, api, database };
+        const accountContext = {
+            ...context,
+            contextId: createUuid(),
+            accountId,
+            role,
+            api,
+            database,
+        };
         context.queryClient.removeQueries();
         await prefetchSettings(accountContext);
         context.sessionStore.setState({ status: 'signedIn', accountContext });
@@ -76,6 +98,17 @@ const storeSession = ({ adapters }, { token, account }) =>
 export const openSession = async (context, session) => {
     await storeSession(context, session);
     await activateSession(context, session);
+};
+
+/** Runs `operation` between two account contexts of the same session. */
+export const runWithClosedDatabase = async (context, operation) => {
+    const { token, account } = context.sessionStore.getState();
+    try {
+        await deactivateSession(context, { status: 'loading' });
+        await operation();
+    } finally {
+        await activateSession(context, { token, account });
+    }
 };
 
 /** Stores a renewed token or a changed account, unless that session has ended. */

@@ -1,5 +1,6 @@
 import moment from 'moment';
 
+import { fromKilograms, getWeightUnit } from '../domain/units';
 import { i18n } from '../i18n';
 import { MINUTE_MS, MINUTES_PER_DAY } from './dates';
 import { roundToDecimals } from './math';
@@ -11,6 +12,9 @@ const numberFormat = new Intl.NumberFormat(i18n.language);
 export const formatNumber = (value, decimalCount = 0) =>
     // Adding 0 turns -0 into 0.
     numberFormat.format(roundToDecimals(value, decimalCount) + 0);
+
+export const formatWeight = (weightKg, units) =>
+    `${formatNumber(fromKilograms(weightKg, units), 2)} ${i18n.t(`common.units.${getWeightUnit(units)}`)}`;
 
 export const formatDate = (date, pattern = 'ddd D MMM') => moment.utc(date).format(pattern);
 

@@ -1,6 +1,5 @@
 // Builders of ring batches. All of them use a UTC offset of 0.
 
-import { selectRow } from '../../src/database/sql';
 import { MINUTE_MS, toDayNumber, toLocalDate } from '../../src/utils/dates';
 import { TODAY } from './context';
 
@@ -57,5 +56,4 @@ export const createNightBatch = (date, { sleepMinutes = 480, bpm = 55, hrvMs = 5
     });
 };
 
-export const countRows = async (database, table) =>
-    (await selectRow(database, `SELECT count(*) AS rowCount FROM ${table}`)).rowCount;
+export { countRows } from '../../src/database/tableScan';

@@ -1,4 +1,8 @@
 import { PROFILE_AND_RING } from './001_profileAndRing';
+import { TRAINING } from './002_training';
+import { MEALS } from './003_meals';
+import { CHAT } from './004_chat';
+import { SHARING } from './005_sharing';
 
 /** Append only: a migration's position is its schema version, and a released one never changes. */
-export const MIGRATIONS = [PROFILE_AND_RING];
+export const MIGRATIONS = [PROFILE_AND_RING, TRAINING, MEALS, CHAT, SHARING];

@@ -16,5 +16,9 @@ export const createAccountRoutes = (server) => ({
     },
     'PUT /account/registration': ({ account, body }) =>
         Object.assign(account, { role: body.role, displayName: body.displayName.trim() }),
+    'DELETE /account': ({ account, token }) => {
+        server.accounts.splice(server.accounts.indexOf(account), 1);
+        server.accountsByToken.delete(token);
+    },
     'PATCH /account': ({ account, body }) => Object.assign(account, body),
 });

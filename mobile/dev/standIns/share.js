@@ -1,0 +1,4 @@
+export const createShareStandIn = () => {
+    const sharedItems = [];
+    return { sharedItems, shareText: async (item) => sharedItems.push(item) };
+};
