@@ -1,0 +1,30 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { useCloseThenRun } from '../../src/hooks/useCloseThenRun';
+import BottomSheet from '../BottomSheet';
+import ExerciseBrowser from './ExerciseBrowser';
+
+/** `onSelect` gets a library exercise after the sheet has closed. */
+const ExercisePickerSheet = ({ suggestions, onSelect, ...sheetProps }) => {
+    const { closeThenRun, onHidden } = useCloseThenRun(sheetProps.onClose);
+    // At full height, the search field stays in one position while the results change.
+    const { height: minHeight } = useWindowDimensions();
+
+    return (
+        <BottomSheet onHidden={onHidden} {...sheetProps}>
+            <View style={[styles.content, { minHeight }]}>
+                <ExerciseBrowser
+                    isPlain
+                    suggestions={suggestions}
+                    onSelect={(exercise) => closeThenRun(() => onSelect(exercise))}
+                />
+            </View>
+        </BottomSheet>
+    );
+};
+
+const styles = StyleSheet.create({
+    content: { gap: 6 },
+});
+
+export default ExercisePickerSheet;

@@ -1,0 +1,19 @@
+import { replaceDailySummaries } from '../../src/database/dailySummaries';
+import { runTransaction } from '../../src/database/sql';
+import { addDays, getToday, listDates } from '../../src/utils/dates';
+
+const USUAL_NIGHT = { sleepMinutes: 460, restingHr: 52, hrvMs: 58 };
+const POOR_NIGHT = { sleepMinutes: 336, restingHr: 54, hrvMs: 48 };
+
+/** Stores a week of usual nights and then a poor one, so today's advice is "Take it easy". */
+export const seedLowRecovery = ({ adapters, database }) => {
+    const today = getToday(adapters.clock);
+    const dates = listDates(addDays(today, -7), today);
+    const summaries = dates.map((date) => ({
+        date,
+        ...(date === today ? POOR_NIGHT : USUAL_NIGHT),
+    }));
+    return runTransaction(database, (transaction) =>
+        replaceDailySummaries(transaction, dates[0], today, summaries),
+    );
+};

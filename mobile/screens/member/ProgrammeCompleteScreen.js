@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import Card from '../../components/Card';
+import StatRow from '../../components/StatRow';
+import StatusScreen from '../../components/StatusScreen';
+import { useEnrollmentSummary } from '../../src/hooks/useTraining';
+import { formatNumber, splitDuration } from '../../src/utils/format';
+
+const ProgrammeCompleteScreen = ({ navigation, route }) => {
+    const { t } = useTranslation();
+    const { data: summary } = useEnrollmentSummary(route.params.enrollmentId);
+
+    return (
+        <StatusScreen
+            icon="trophy"
+            color="warning"
+            title={t('training.complete.title')}
+            text={summary && t('training.complete.text', { title: summary.programme.title })}
+            primaryAction={{
+                title: t('training.complete.action'),
+                onPress: () => navigation.popTo('Tabs', { screen: 'Train' }),
+            }}
+        >
+            {summary && (
+                <Card>
+                    <StatRow
+                        stats={[
+                            {
+                                label: t('training.stats.workouts'),
+                                value: summary.workoutCount,
+                                unit: `/ ${summary.programme.days.length}`,
+                            },
+                            {
+                                label: t('training.stats.time'),
+                                parts: splitDuration(summary.durationMin),
+                            },
+                            {
+                                label: t('training.stats.sets'),
+                                value: formatNumber(summary.setCount),
+                            },
+                        ]}
+                    />
+                </Card>
+            )}
+        </StatusScreen>
+    );
+};
+
+export default ProgrammeCompleteScreen;
