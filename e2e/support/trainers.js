@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { API_URL } from './addresses.js';
 import { expect } from './fixtures.js';
 
-export const CERTIFICATE_FILE = {
+const CERTIFICATE_FILE = {
     name: 'certificate.pdf',
     mimeType: 'application/pdf',
     buffer: Buffer.from('%PDF-1.4\n%%EOF\n'),

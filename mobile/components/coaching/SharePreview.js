@@ -10,6 +10,7 @@ import { formatDayCount } from '../../src/utils/coachingText';
 import { formatNumber, splitDuration } from '../../src/utils/format';
 import AppText from '../AppText';
 import CardLabel from '../CardLabel';
+import IconTile from '../IconTile';
 import StatRow from '../StatRow';
 import WeekNavigator from './WeekNavigator';
 
@@ -52,9 +53,12 @@ const SharePreview = ({ categories, trainerName }) => {
         <View style={styles.preview}>
             <CardLabel>{t('coaching.sharing.preview')}</CardLabel>
             {categories.length === 0 ? (
-                <AppText variant="detail" color="textMedium">
-                    {t('coaching.sharing.nothing', { name: trainerName })}
-                </AppText>
+                <View style={styles.empty}>
+                    <IconTile icon="lock-outline" size={52} />
+                    <AppText color="textMedium" align="center">
+                        {t('coaching.sharing.nothing', { name: trainerName })}
+                    </AppText>
+                </View>
             ) : (
                 <WeekNavigator
                     weekStart={weekStart}
@@ -71,6 +75,11 @@ const SharePreview = ({ categories, trainerName }) => {
                         values={summary[category]}
                     />
                 ))}
+            {categories.length > 0 && weekStart === currentWeekStart && (
+                <AppText variant="caption" color="textLow" style={styles.footnote}>
+                    {t('coaching.sharing.currentWeekNote')}
+                </AppText>
+            )}
         </View>
     );
 };
@@ -78,11 +87,20 @@ const SharePreview = ({ categories, trainerName }) => {
 const createStyles = ({ colors, sizes }) =>
     StyleSheet.create({
         preview: {
+            flexGrow: 1,
             gap: 6,
             padding: 14,
             borderRadius: sizes.cardRadius,
             backgroundColor: colors.background,
         },
+        empty: {
+            flexGrow: 1,
+            alignItems: 'center',
+            justifyContent: 'center',
+            gap: 12,
+            padding: 16,
+        },
+        footnote: { marginTop: 'auto' },
         category: {
             gap: 4,
             paddingTop: 8,

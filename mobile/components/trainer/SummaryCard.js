@@ -78,7 +78,7 @@ const SummaryCard = ({ category, summaries, weekStart }) => {
                         values={trendValues}
                         color={color}
                         height={46}
-                        gap={6}
+                        gap={5}
                         highlightedIndex={trendValues.length - 1}
                     />
                 </View>
