@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { AppRegistry } from 'react-native';
 
 import App from './App';
@@ -13,6 +14,12 @@ export const registerApp = (adapters) => {
     registerBackgroundSync(context);
     adapters.notifications.listenForPresses();
 
-    const Root = () => <App adapters={adapters} />;
+    const Root = () => {
+        useEffect(() => {
+            adapters.backgroundTasks.scheduleTask();
+        }, []);
+
+        return <App adapters={adapters} />;
+    };
     AppRegistry.registerComponent(APP_NAME, () => Root);
 };

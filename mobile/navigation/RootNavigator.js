@@ -1,11 +1,11 @@
 import { DefaultTheme, NavigationContainer, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 
 import StorageErrorScreen from '../screens/StorageErrorScreen';
 import { AppContext } from '../src/hooks/useAppContext';
 import { useSession } from '../src/hooks/useSession';
 import { startAccountTasks } from '../src/services/accountTasks';
+import { combineSubscriptions } from '../src/services/appEvents';
 import { useTheme } from '../src/theme';
 import AuthStack from './AuthStack';
 import MemberStack from './MemberStack';
@@ -27,14 +27,22 @@ const createNavigationTheme = ({ colors, isDark }) => ({
 /** Opens the screen of a pressed notice, also if the press launched the app. */
 const usePressedNoticeRoute = ({ pressedRouteStore }) => {
     const navigation = useNavigation();
-    const { route } = useStore(pressedRouteStore);
 
     useEffect(() => {
-        if (route) {
-            pressedRouteStore.setState({ route: null });
-            navigation.navigate(route.name, route.params, { pop: true });
-        }
-    }, [navigation, pressedRouteStore, route]);
+        const openRoute = () => {
+            const { route } = pressedRouteStore.getState();
+            if (route && navigation.isReady()) {
+                pressedRouteStore.setState({ route: null });
+                navigation.navigate(route.name, route.params, { pop: true });
+            }
+        };
+        openRoute();
+        return combineSubscriptions([
+            pressedRouteStore.subscribe(openRoute),
+            // The trainer's stack mounts only once the profile has loaded.
+            navigation.addListener('state', openRoute),
+        ]);
+    }, [navigation, pressedRouteStore]);
 };
 
 const AccountNavigator = ({ accountContext }) => {

@@ -25,10 +25,12 @@ jest.mock('react-native-background-fetch', () => ({
     finish: jest.fn(),
 }));
 jest.mock('../../src/services/chat/chatTasks', () => ({
-    syncChatInBackground: jest.fn(async () => {}),
+    syncChatInBackground: jest.fn(
+        jest.requireActual('../../src/services/chat/chatTasks').syncChatInBackground,
+    ),
 }));
 jest.mock('../../src/services/sharing/sharingTasks', () => ({
-    syncSharing: jest.fn(async () => {}),
+    syncSharing: jest.fn(jest.requireActual('../../src/services/sharing/sharingTasks').syncSharing),
 }));
 
 const TASK_ID = 'react-native-background-fetch';
@@ -74,7 +76,7 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 test('requests a run every 30 minutes, also after termination and reboot', () => {
-    launchInBackground(createTestAdapters());
+    backgroundTasks.scheduleTask();
 
     expect(BackgroundFetch.configure.mock.lastCall[0]).toEqual({
         minimumFetchInterval: 30,
@@ -82,6 +84,12 @@ test('requests a run every 30 minutes, also after termination and reboot', () =>
         startOnBoot: true,
         enableHeadless: true,
     });
+});
+
+test('a headless launch does not reschedule the job that started it', () => {
+    launchInBackground(createTestAdapters());
+
+    expect(BackgroundFetch.configure).not.toHaveBeenCalled();
 });
 
 test('the headless task syncs the ring with no component tree and no timer firing', async () => {
@@ -115,6 +123,7 @@ test('a slow sync stops at the deadline, and the next run resumes it', async () 
 
 test('the timeout callback ends a sync with a silent ring', async () => {
     await launchWithPairedRing(dropHeartRateLog);
+    backgroundTasks.scheduleTask();
     const [, onEvent, onTimeout] = BackgroundFetch.configure.mock.lastCall;
 
     const run = onEvent(TASK_ID);

@@ -34,6 +34,15 @@ test('a notice that launches the app opens its screen above Today', async () => 
     expect(await screen.findByLabelText('Today')).toBeOnTheScreen();
 });
 
+test("a notice that launches the app waits for the trainer's navigator", async () => {
+    const adapters = restartApp(await createTrainerContext());
+    adapters.notifications.pressNotification({ route: { name: 'Reminders' } });
+
+    await renderApp(adapters);
+
+    expect(await screen.findByRole('heading', { name: 'Reminders' })).toBeOnTheScreen();
+});
+
 test('the permission is requested after the first sync, and not at launch', async () => {
     const context = await createMemberContext({
         device: { notificationPermission: 'undetermined' },
