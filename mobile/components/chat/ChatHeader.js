@@ -6,13 +6,13 @@ import { useAppContext } from '../../src/hooks/useAppContext';
 import { useSheet } from '../../src/hooks/useSheet';
 import { useThemedStyles } from '../../src/theme';
 import AppText from '../AppText';
+import PartyAvatar from '../coaching/PartyAvatar';
+import PartyName from '../coaching/PartyName';
 import ShareSettingsSheet from '../coaching/ShareSettingsSheet';
 import IconButton from '../IconButton';
 import ScreenHeader from '../ScreenHeader';
 import Touchable from '../Touchable';
 import ConnectionMenu from './ConnectionMenu';
-import PartyAvatar from './PartyAvatar';
-import PartyName from './PartyName';
 
 const ChatHeader = ({ connection }) => {
     const { t } = useTranslation();
@@ -56,7 +56,7 @@ const ChatHeader = ({ connection }) => {
                 <PartyContainer onPress={isActive ? openProfile : undefined} style={styles.party}>
                     <PartyAvatar party={connection.otherParty} size={38} />
                     <View style={styles.texts}>
-                        <PartyName party={connection.otherParty} />
+                        <PartyName party={connection.otherParty} numberOfLines={1} />
                         <AppText variant="detail" color="textMedium" numberOfLines={1}>
                             {t(`chat.subtitles.${isActive ? role : 'ended'}`)}
                         </AppText>

@@ -84,9 +84,7 @@ const createStyles = ({ colors, fonts }) =>
             minHeight: 46,
             maxHeight: 132,
             paddingHorizontal: 16,
-            // iOS ignores paddingVertical on a multiline input.
-            paddingTop: 12,
-            paddingBottom: 12,
+            paddingVertical: 12,
             borderRadius: 23,
             borderWidth: 1,
             borderColor: colors.outline,

@@ -10,8 +10,8 @@ import { formatMessageDate, formatMessageText } from '../../src/utils/messageTex
 import AppText from '../AppText';
 import Badge from '../Badge';
 import Card from '../Card';
-import PartyAvatar from './PartyAvatar';
-import PartyName from './PartyName';
+import PartyAvatar from '../coaching/PartyAvatar';
+import PartyName from '../coaching/PartyName';
 import UnreadBadge from './UnreadBadge';
 
 const PREFIX_COLORS = {
@@ -66,7 +66,7 @@ const ConversationRow = ({ connection, outboxMessage, today, onPress }) => {
             <PartyAvatar party={otherParty} size={48} />
             <View style={styles.texts}>
                 <View style={styles.line}>
-                    <PartyName party={otherParty} />
+                    <PartyName party={otherParty} numberOfLines={1} />
                     <AppText
                         variant={isUnread ? 'captionStrong' : 'caption'}
                         color={isUnread ? 'brand' : 'textLow'}

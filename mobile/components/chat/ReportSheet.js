@@ -5,8 +5,9 @@ import { useAppContext } from '../../src/hooks/useAppContext';
 import { useServiceMutation } from '../../src/hooks/useService';
 import { useToast } from '../../src/hooks/useToast';
 import { reportAccount } from '../../src/services/chat/connections';
-import { formatNumber, getFirstName } from '../../src/utils/format';
-import { countCodePoints, normalizeText } from '../../src/utils/text';
+import { createLengthValidator } from '../../src/utils/coachingText';
+import { getFirstName } from '../../src/utils/format';
+import { normalizeText } from '../../src/utils/text';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
 import ChipSelector from '../ChipSelector';
@@ -43,9 +44,6 @@ const ReportSheet = ({ party, isVisible, onClose }) => {
         },
     });
 
-    const validateDetails = (details) =>
-        countCodePoints(normalizeText(details)) <= MAX_DETAILS_LENGTH ||
-        t('chat.report.detailsTooLong', { maxLength: formatNumber(MAX_DETAILS_LENGTH) });
     const submitReport = handleSubmit(({ reason, details }) =>
         mutate({ accountId: party.id, reason, details: normalizeText(details) }),
     );
@@ -78,7 +76,7 @@ const ReportSheet = ({ party, isVisible, onClose }) => {
                 control={control}
                 name="details"
                 label={t('chat.report.details')}
-                rules={{ validate: validateDetails }}
+                rules={{ validate: createLengthValidator(MAX_DETAILS_LENGTH) }}
                 multiline
             />
         </BottomSheet>

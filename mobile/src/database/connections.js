@@ -1,4 +1,4 @@
-import { selectRow, selectRows, upsertRows } from './sql';
+import { insertRows, selectRow, selectRows } from './sql';
 
 export const listConnections = async (executor) =>
     (await selectRows(executor, 'SELECT fields FROM connections')).map(({ fields }) =>
@@ -13,13 +13,15 @@ export const getConnection = async (executor, connectionId) => {
 };
 
 export const upsertConnections = (transaction, connections) =>
-    upsertRows(
+    insertRows(
         transaction,
         'connections',
         connections.map((connection) => ({
             id: connection.id,
             fields: JSON.stringify(connection),
         })),
+        // Assigning id too would make SQLite check the foreign key of every message.
+        'ON CONFLICT DO UPDATE SET fields = excluded.fields',
     );
 
 /** Their messages are deleted with them. */

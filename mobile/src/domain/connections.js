@@ -10,8 +10,8 @@ const LOCAL_FIELDS = {
     draft: '',
     /** The `ownReadSeq` that the server has. It lags behind after reading offline. */
     confirmedReadSeq: 0,
-    /** The last seq when a notice was last shown. */
-    notifiedSeq: null,
+    /** Identifies the activity that the last notice announced. */
+    noticeKey: null,
 };
 
 export const getLastSeq = (connection) => connection.lastMessage?.seq ?? 0;
