@@ -14,7 +14,7 @@ import Button from '../Button';
 import ChipSelector from '../ChipSelector';
 import FormField from '../FormField';
 
-const PRESET_OPTIONS = [6000, 8000, 10000, 12000].map((value) => ({
+const PRESET_OPTIONS = [6000, 8000, 10000].map((value) => ({
     value,
     label: formatNumber(value),
 }));

@@ -6,6 +6,7 @@ import { useTrendPeriod } from '../../src/hooks/useTracking';
 import { formatNumber } from '../../src/utils/format';
 import BarChart from '../charts/BarChart';
 import { createDayChartProps, createDayPoints } from '../tracking/chartProps';
+import EmptyChart from '../tracking/EmptyChart';
 import TrendCard from '../tracking/TrendCard';
 import { formatStepTick, formatSteps } from './stepText';
 
@@ -17,7 +18,11 @@ const StepTrendCard = ({ details, onSelectDate }) => {
     const cardProps = { period, label: t('tracking.activity.average') };
 
     if (points.every(({ y }) => y === null)) {
-        return <TrendCard {...cardProps} footnote={t('tracking.activity.noDays')} />;
+        return (
+            <TrendCard {...cardProps}>
+                <EmptyChart text={t('tracking.activity.noDays')} />
+            </TrendCard>
+        );
     }
 
     const average = computeAverageSteps(period.days, details.today);

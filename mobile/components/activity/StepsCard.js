@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useStepGoal } from '../../src/hooks/useSettings';
 import { formatNumber } from '../../src/utils/format';
@@ -43,13 +43,15 @@ const StepsCard = ({ steps, hours, onEditGoal }) => {
                     onPress={onEditGoal}
                     style={styles.goal}
                 >
-                    <AppText variant="detail" color="textMedium" maxFontSizeMultiplier={1.3}>
-                        {progressText} ·{' '}
-                        <AppText variant="detailStrong" color="brand" maxFontSizeMultiplier={1.3}>
+                    <AppText variant="detail" color="textMedium">
+                        {progressText} ·
+                    </AppText>
+                    <View style={styles.link}>
+                        <AppText variant="detailStrong" color="brand">
                             {goalText}
                         </AppText>
-                    </AppText>
-                    <Icon name="pencil-outline" size={14} color="brand" />
+                        <Icon name="pencil-outline" size={14} color="brand" />
+                    </View>
                 </Touchable>
             }
             trailing={
@@ -78,7 +80,8 @@ const StepsCard = ({ steps, hours, onEditGoal }) => {
 
 const styles = StyleSheet.create({
     // The touch target extends over the number above it.
-    goal: { flexDirection: 'row', alignItems: 'center', gap: 3, marginTop: -26, paddingTop: 26 },
+    goal: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4, marginTop: -26, paddingTop: 26 },
+    link: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });
 
 export default StepsCard;

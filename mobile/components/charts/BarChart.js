@@ -3,7 +3,7 @@ import { Rect } from 'react-native-svg';
 import { useTheme } from '../../src/theme';
 import { formatNumber } from '../../src/utils/format';
 import ChartFrame from './ChartFrame';
-import { createIndexAxis, createValueAxis } from './chartLayout';
+import { createIndexAxis, createZeroBasedAxis } from './chartLayout';
 
 const BAR_WIDTH_FRACTION = 0.6;
 const MAX_BAR_WIDTH = 26;
@@ -43,13 +43,8 @@ const BarChart = ({ bars, color = 'brand', formatY = formatNumber, ...frameProps
             items={items}
             color={color}
             xAxis={createIndexAxis(bars.map(({ label }) => label))}
-            yAxis={createValueAxis(
-                [
-                    0,
-                    frameProps.band?.max,
-                    frameProps.referenceLine?.value,
-                    ...bars.map(({ y }) => y),
-                ],
+            yAxis={createZeroBasedAxis(
+                [frameProps.band?.max, frameProps.referenceLine?.value, ...bars.map(({ y }) => y)],
                 formatY,
             )}
             renderSeries={(layout) =>

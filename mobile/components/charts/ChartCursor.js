@@ -45,19 +45,25 @@ const ChartCursor = ({ layout, items, color, formatTooltip, onSelect, testID }) 
     const gesture = useCompetingGestures(panGesture, tapGesture);
 
     return (
-        <GestureDetector gesture={gesture} touchAction="pan-y">
-            <View collapsable={false} style={StyleSheet.absoluteFill}>
-                {items.includes(activeItem) && (
-                    <ChartTooltip
-                        layout={layout}
-                        item={activeItem}
-                        color={activeItem.color ?? color}
-                        text={formatTooltip(activeItem)}
-                    />
-                )}
-            </View>
-        </GestureDetector>
+        <View style={StyleSheet.absoluteFill}>
+            <GestureDetector gesture={gesture} touchAction="pan-y">
+                <View collapsable={false} style={styles.target}>
+                    {items.includes(activeItem) && (
+                        <ChartTooltip
+                            layout={layout}
+                            item={activeItem}
+                            color={activeItem.color ?? color}
+                            text={formatTooltip(activeItem)}
+                        />
+                    )}
+                </View>
+            </GestureDetector>
+        </View>
     );
 };
+
+const styles = StyleSheet.create({
+    target: { flex: 1 },
+});
 
 export default ChartCursor;

@@ -59,7 +59,7 @@ const createStyles = ({ colors }) =>
         overlay: { flex: 1, pointerEvents: 'none' },
         label: {
             position: 'absolute',
-            top: -20,
+            top: -14,
             left: 0,
             maxWidth: '100%',
             paddingHorizontal: 10,

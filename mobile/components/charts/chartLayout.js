@@ -26,17 +26,25 @@ export const createChartLayout = ({ width, height, xAxis, yAxis, referenceLine }
     };
 };
 
-/** An axis that covers `values`, with ticks on round integers. Null values are ignored. */
-export const createValueAxis = (values, formatLabel) => {
+const createAxis = (scale, formatLabel) => ({
+    domain: scale.domain(),
+    ticks: scale.ticks(Y_INTERVAL_COUNT).map((value) => ({ value, label: formatLabel(value) })),
+});
+
+/** The domain spans at least one unit per interval, so that every tick is an integer. */
+const createScale = (values) => {
     const numbers = values.filter(Number.isFinite);
     const min = numbers.length > 0 ? Math.min(...numbers) : 0;
-    const max = Math.max(...numbers, min + Y_INTERVAL_COUNT);
-    const scale = scaleLinear().domain([min, max]).nice(Y_INTERVAL_COUNT);
-    return {
-        domain: scale.domain(),
-        ticks: scale.ticks(Y_INTERVAL_COUNT).map((value) => ({ value, label: formatLabel(value) })),
-    };
+    return scaleLinear().domain([min, Math.max(...numbers, min + Y_INTERVAL_COUNT)]);
 };
+
+/** An axis that covers `values` and has a tick at each end. Null values are ignored. */
+export const createValueAxis = (values, formatLabel) =>
+    createAxis(createScale(values).nice(Y_INTERVAL_COUNT), formatLabel);
+
+/** An axis from 0 to just above the largest of `values`. */
+export const createZeroBasedAxis = (values, formatLabel) =>
+    createAxis(createScale([0, ...values]).nice(), formatLabel);
 
 /** Returns the item nearest to `value`. An item covers `x`, or the range from `start` to `end`. */
 export const findNearestItem = (items, value) => {

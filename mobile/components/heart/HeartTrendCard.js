@@ -8,6 +8,7 @@ import Badge from '../Badge';
 import { createIndexAxis } from '../charts/chartLayout';
 import LineChart from '../charts/LineChart';
 import { createDayChartProps, createDayPoints } from '../tracking/chartProps';
+import EmptyChart from '../tracking/EmptyChart';
 import TrendCard from '../tracking/TrendCard';
 import UsualRangeLegend from '../tracking/UsualRangeLegend';
 
@@ -36,7 +37,11 @@ const HeartTrendCard = ({ metric, details, onSelectDate }) => {
     const cardProps = { period, label: t(`tracking.${name}.label`) };
 
     if (average === null) {
-        return <TrendCard {...cardProps} footnote={t(`tracking.${name}.empty`)} />;
+        return (
+            <TrendCard {...cardProps}>
+                <EmptyChart text={t(`tracking.${name}.empty`)} />
+            </TrendCard>
+        );
     }
 
     const value = details.summary[field];

@@ -8,9 +8,8 @@ import { ADVICE_COLORS } from '../../src/utils/recoveryText';
 import AppText from '../AppText';
 import Card from '../Card';
 import BarChart from '../charts/BarChart';
-import MetricValue from '../MetricValue';
-import ProgressRing from '../ProgressRing';
 import { createDayChartProps } from '../tracking/chartProps';
+import RecoveryRing from './RecoveryRing';
 
 const SCORE_AXIS = { domain: [0, 100], ticks: [] };
 
@@ -26,7 +25,7 @@ const describeDay = (t, { recovery, date, today }) =>
 
 const RecoveryCard = ({ details, onSelectDate }) => {
     const { t } = useTranslation();
-    const { progress, color, value, title, text } = describeDay(t, details);
+    const { progress, color, value, caption, title, text } = describeDay(t, details);
     const bars = listTrendDays(details, SHORT_TREND_DAYS).map(
         ({ date, recoveryScore = null, advice }) => ({
             date,
@@ -49,9 +48,13 @@ const RecoveryCard = ({ details, onSelectDate }) => {
     return (
         <Card style={styles.card}>
             <View style={styles.row}>
-                <ProgressRing progress={progress} size={104} color={color}>
-                    <MetricValue variant="display" value={value} maxFontSizeMultiplier={1} />
-                </ProgressRing>
+                <RecoveryRing
+                    size={104}
+                    progress={progress}
+                    color={color}
+                    value={value}
+                    caption={details.recovery.status === 'calibrating' ? caption : undefined}
+                />
                 <View style={styles.verdict}>
                     <AppText role="heading" variant="button" color={color}>
                         {title}

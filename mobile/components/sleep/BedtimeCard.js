@@ -9,6 +9,7 @@ import AppText from '../AppText';
 import BarChart from '../charts/BarChart';
 import { createSteppedAxis } from '../charts/chartLayout';
 import { createDayPoints, formatReading } from '../tracking/chartProps';
+import EmptyChart from '../tracking/EmptyChart';
 import TrendCard from '../tracking/TrendCard';
 
 const RATING_COLORS = { regular: 'positive', fair: 'warning', irregular: 'danger' };
@@ -33,8 +34,12 @@ const BedtimeCard = ({ details, onSelectDate }) => {
     const cardProps = { period, label: t('tracking.bedtime.title') };
 
     if (!regularity) {
-        const footnote = t('tracking.bedtime.tooFewNights', { count: MIN_REGULARITY_NIGHTS });
-        return <TrendCard {...cardProps} footnote={footnote} />;
+        const text = t('tracking.bedtime.tooFewNights', { count: MIN_REGULARITY_NIGHTS });
+        return (
+            <TrendCard {...cardProps}>
+                <EmptyChart text={text} />
+            </TrendCard>
+        );
     }
 
     const { nights, rating } = regularity;

@@ -8,6 +8,7 @@ import { computeMean } from '../../src/utils/math';
 import BarChart from '../charts/BarChart';
 import { createSteppedAxis } from '../charts/chartLayout';
 import { createDayChartProps, createDayPoints } from '../tracking/chartProps';
+import EmptyChart from '../tracking/EmptyChart';
 import TrendCard from '../tracking/TrendCard';
 import UsualRangeLegend from '../tracking/UsualRangeLegend';
 
@@ -23,7 +24,11 @@ const SleepTrendCard = ({ details, onSelectDate }) => {
     const cardProps = { period, label: t('tracking.sleep.average') };
 
     if (average === null) {
-        return <TrendCard {...cardProps} footnote={t('tracking.sleep.noNights')} />;
+        return (
+            <TrendCard {...cardProps}>
+                <EmptyChart text={t('tracking.sleep.noNights')} />
+            </TrendCard>
+        );
     }
 
     return (

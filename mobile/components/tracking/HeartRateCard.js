@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import LineChart from '../charts/LineChart';
 import { createTimeAxis, formatReading, formatTimelineTime } from './chartProps';
+import EmptyChart from './EmptyChart';
 import MetricCard from './MetricCard';
 
 /** Charts a heart `series` on its `timeline`, or shows `emptyText` when `series` is null. */
@@ -9,7 +10,11 @@ const HeartRateCard = ({ series, timeline, emptyText, ...cardProps }) => {
     const { t } = useTranslation();
 
     if (!series) {
-        return <MetricCard {...cardProps} footnote={emptyText} />;
+        return (
+            <MetricCard {...cardProps}>
+                <EmptyChart text={emptyText} />
+            </MetricCard>
+        );
     }
 
     const { points, minBpm, maxBpm } = series;

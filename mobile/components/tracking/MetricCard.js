@@ -9,7 +9,7 @@ import MetricValue from '../MetricValue';
 const MetricCard = ({ label, metric, detail, trailing, footnote, children }) => (
     <Card style={styles.card}>
         <View style={styles.header}>
-            <View style={styles.metric}>
+            <View style={[styles.metric, detail && styles.wrappingMetric]}>
                 <CardLabel>{label}</CardLabel>
                 {metric && <MetricValue {...metric} />}
                 {detail}
@@ -29,6 +29,8 @@ const styles = StyleSheet.create({
     card: { gap: 10 },
     header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
     metric: { flexGrow: 1 },
+    // A long `detail` wraps within its column instead of moving `trailing` to the next line.
+    wrappingMetric: { flexBasis: 0 },
 });
 
 export default MetricCard;

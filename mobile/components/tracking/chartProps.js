@@ -20,13 +20,14 @@ export const createTimeAxis = (timeline) => ({
     }),
 });
 
-/** Every weekday of a short period, or every seventh date of a long one, counted from its end. */
+/** Every weekday of a short period, or the last date of each full week of a long one. */
 const listDayLabels = (days) =>
     days.map(({ date }, index) => {
         if (days.length <= SHORT_TREND_DAYS) {
             return formatDate(date, 'ddd');
         }
-        return (days.length - 1 - index) % 7 === 0 ? formatDate(date, 'D MMM') : null;
+        const endsFullWeek = index >= 6 && (days.length - 1 - index) % 7 === 0;
+        return endsFullWeek ? formatDate(date, 'D MMM') : null;
     });
 
 /** Converts one `field` of daily summaries into the points of a line or bar chart. */

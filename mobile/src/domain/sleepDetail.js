@@ -23,6 +23,19 @@ const listNightStages = (nightSessions, windows) =>
             : [{ stage: 'awake', start: nightSessions[index - 1].end, end: start }, ...stages],
     );
 
+const mergeAdjacentSegments = (segments) => {
+    const merged = [];
+    for (const segment of segments) {
+        const previous = merged.at(-1);
+        if (previous?.stage === segment.stage && previous.end === segment.start) {
+            previous.end = segment.end;
+        } else {
+            merged.push({ ...segment });
+        }
+    }
+    return merged;
+};
+
 const sumStageMinutes = (stages) => {
     const totalMinutes = computeSum(stages.map(getDurationMinutes));
     return SLEEP_STAGES.map((stage) => {
@@ -41,7 +54,7 @@ export const createNight = (dateSessions) => {
     const { start, utcOffset } = nightSessions[0];
     const { end, endUtcOffset } = nightSessions.at(-1);
     const windows = getNightWindows(nightSessions);
-    const stages = listNightStages(nightSessions, windows);
+    const stages = mergeAdjacentSegments(listNightStages(nightSessions, windows));
     const midpointMinute = getMinuteOfDay((start + end) / 2, utcOffset);
     return {
         start,

@@ -29,7 +29,7 @@ export const computeUsualRange = ({ summaries, date }, field) => {
     }
     const mean = computeMean(values);
     const deviation = Math.sqrt(computeMean(values.map((value) => (value - mean) ** 2)));
-    return { mean, min: mean - deviation, max: mean + deviation };
+    return { min: mean - deviation, max: mean + deviation };
 };
 
 /**
