@@ -10,6 +10,7 @@ import { formatTime } from '../../src/utils/format';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
 import ChipSelector from '../ChipSelector';
+import IconTile from '../IconTile';
 import ListRow from '../ListRow';
 
 const createOptions = (count, step) =>
@@ -34,7 +35,7 @@ const WorkoutReminderRow = () => {
     return (
         <>
             <ListRow
-                icon="clock-outline"
+                leading={<IconTile icon="clock-outline" color="activity" size={40} />}
                 title={t('training.reminder.title')}
                 value={time}
                 onPress={sheet.open}

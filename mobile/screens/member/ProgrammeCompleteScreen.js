@@ -13,7 +13,6 @@ const ProgrammeCompleteScreen = ({ navigation, route }) => {
     return (
         <StatusScreen
             icon="trophy"
-            color="warning"
             title={t('training.complete.title')}
             text={summary && t('training.complete.text', { title: summary.programme.title })}
             primaryAction={{

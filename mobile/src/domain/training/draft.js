@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, countDaysBetween, getToday } from '../../ut
 import { AppError } from '../../utils/errors';
 import { clampValue, computeSum, isInRange } from '../../utils/math';
 import { fromKilograms } from '../units';
-import { isLoadedExercise } from './exercises';
+import { createDefaultTarget, isLoadedExercise } from './exercises';
 import { increaseWeight, proposeIncrease, reduceWeight } from './progression';
 import {
     DURATION_MIN_RANGE,
@@ -63,11 +63,11 @@ const createEntry = (target, sets, increase = null) => ({
 });
 
 /**
- * Prefills reps or time from `target` and weights from `baseline`.
+ * Prefills weights from `baseline`, and reps or time from `target` unless `amounts` has them.
  *
  * @param {{baseline: ?object, units: string, loadMode: 'increase' | 'hold' | 'reduce'}} options
  */
-export const planEntry = (target, { baseline, units, loadMode }) => {
+export const planEntry = (target, { baseline, units, loadMode }, amounts = []) => {
     const increase = loadMode === 'increase' ? proposeIncrease(baseline, units) : 0;
     const planWeight = (weightKg) =>
         loadMode === 'reduce' && !baseline.isLighter
@@ -76,11 +76,10 @@ export const planEntry = (target, { baseline, units, loadMode }) => {
     const sets = Array.from({ length: target.sets }, (_, index) => {
         const previous = baseline?.sets[index] ?? null;
         const weightKg = (previous ?? baseline?.sets.at(-1))?.weightKg;
-        const weight = weightKg && planWeight(weightKg);
         return createSet({
-            amount: target,
+            amount: amounts[index] ?? target,
             amountUnit: getAmountUnit(target),
-            weight,
+            weight: weightKg && planWeight(weightKg),
             units,
             previous,
         });
@@ -90,6 +89,18 @@ export const planEntry = (target, { baseline, units, loadMode }) => {
         sets,
         increase > 0 ? { amount: increase, units, rpe: baseline.rpe } : null,
     );
+};
+
+/** An exercise added by hand has no plan, so it repeats the baseline's sets. */
+export const planAddedEntry = (exercise, options) => {
+    const defaultTarget = createDefaultTarget(exercise);
+    if (!options.baseline) {
+        const { entry, sets } = planEntry(defaultTarget, options);
+        return { entry: { ...entry, hasDefaultTarget: true }, sets };
+    }
+    const { sets } = options.baseline;
+    const [{ reps, seconds }] = sets;
+    return planEntry({ ...defaultTarget, sets: sets.length, reps, seconds }, options, sets);
 };
 
 export const indexSets = (sets) => Object.fromEntries(sets.map((set) => [set.id, set]));

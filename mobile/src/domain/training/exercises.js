@@ -30,11 +30,16 @@ export const createDefaultTarget = ({ id, name, defaultSeconds }) => {
         : { ...target, sets: 1, seconds: defaultSeconds, restSec: 0 };
 };
 
-/** Keeps the sets and rest of `target`, and its reps or seconds if `exercise` is measured alike. */
-export const createSubstituteTarget = (target, exercise) =>
-    Boolean(target.seconds) === Boolean(exercise.defaultSeconds)
+/** Reps carry over. A duration does so only within a category, as 20 minutes suit no plank. */
+export const createSubstituteTarget = (target, exercise) => {
+    const isMeasuredAlike = exercise.defaultSeconds
+        ? target.seconds && findExercise(target.exerciseId)?.category === exercise.category
+        : !target.seconds;
+    const defaultTarget = createDefaultTarget(exercise);
+    return isMeasuredAlike
         ? { ...target, exerciseId: exercise.id, name: exercise.name }
-        : { ...createDefaultTarget(exercise), sets: target.sets, restSec: target.restSec };
+        : { ...defaultTarget, sets: Math.min(target.sets, defaultTarget.sets) };
+};
 
 const listKnownExercises = (exerciseIds) => exerciseIds.map(findExercise).filter(Boolean);
 

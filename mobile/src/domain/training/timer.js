@@ -40,18 +40,26 @@ export const startSetTimer = (draft, setId, now) => {
         : clearTimer(draft);
 };
 
-/** Marks the set done, opens the next set's exercise and starts the rest before it. */
+/**
+ * Marks the set done, opens the next set's exercise and starts the rest before it. Another set's
+ * running timer is left alone.
+ */
 export const completeSet = (draft, setId, now) => {
+    const updatedDraft = {
+        ...markSetDone(draft, setId),
+        activeMs: getElapsedMs(draft, now),
+        lastSetAt: now,
+    };
+    if (draft.timer?.phase === 'work' && draft.timer.setId !== setId) {
+        return updatedDraft;
+    }
     const entry = findEntryOfSet(draft, setId);
-    const updatedDraft = markSetDone(draft, setId);
     const nextSet = findNextSet(updatedDraft, entry);
     const { restSec } = entry.target;
     return {
         ...updatedDraft,
         openEntryId: nextSet ? findEntryOfSet(draft, nextSet.id).id : entry.id,
         timer: nextSet && restSec > 0 ? createTimer('rest', nextSet.id, restSec, now) : null,
-        activeMs: getElapsedMs(draft, now),
-        lastSetAt: now,
     };
 };
 

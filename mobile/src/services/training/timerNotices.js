@@ -6,25 +6,26 @@ import { cancelNotice, scheduleNotice } from '../notices/notices';
 // iOS keeps at most 64 scheduled notifications per app.
 const MAX_NOTICE_COUNT = 32;
 
-const listNotices = (draft) =>
-    (draft ? listUpcomingTimers(draft) : [])
+const createNotice = (draft, { phase, setId, endsAt }, laterPhaseCount) => {
+    const { target, setIds } = findEntryOfSet(draft, setId);
+    const values = { name: target.name, number: setIds.indexOf(setId) + 1, total: setIds.length };
+    return {
+        kind: 'restTimer',
+        // Counted from the end, so that a notice keeps its id as earlier phases pass.
+        id: `restTimer-${laterPhaseCount}`,
+        timestamp: endsAt,
+        title: i18n.t(`training.notices.${phase}.title`),
+        body: i18n.t(`training.notices.${phase}.body`, values),
+        route: { name: 'WorkoutSession' },
+    };
+};
+
+const listNotices = (draft) => {
+    const timers = draft ? listUpcomingTimers(draft) : [];
+    return timers
         .slice(0, MAX_NOTICE_COUNT)
-        .map(({ phase, setId, endsAt }) => {
-            const { target, setIds } = findEntryOfSet(draft, setId);
-            const values = {
-                name: target.name,
-                number: setIds.indexOf(setId) + 1,
-                total: setIds.length,
-            };
-            return {
-                kind: 'restTimer',
-                id: `restTimer-${phase}-${values.number}`,
-                timestamp: endsAt,
-                title: i18n.t(`training.notices.${phase}.title`),
-                body: i18n.t(`training.notices.${phase}.body`, values),
-                route: { name: 'WorkoutSession' },
-            };
-        });
+        .map((timer, index) => createNotice(draft, timer, timers.length - 1 - index));
+};
 
 /**
  * Schedules a notice for the end of every upcoming phase, because no JavaScript runs behind the
