@@ -7,6 +7,7 @@ const scrollToText = (app, text) =>
 
 test('the review, findings and weight with history', async ({ app }) => {
     await app.signIn({ isPremium: true, hasHistory: true });
+    await expect(app.getText(/Synced/)).toBeVisible();
     await scrollToText(app, 'Weekly review');
     await captureScreen(app, 'review/today-card');
 

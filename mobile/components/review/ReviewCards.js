@@ -73,6 +73,7 @@ const WeightCard = ({ weight: { values, value, change } }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const units = useUnits();
+    const knownValues = values.filter(Number.isFinite);
 
     return (
         <WeeklyMetricCard
@@ -83,7 +84,11 @@ const WeightCard = ({ weight: { values, value, change } }) => {
             metric={value !== null && { parts: [splitTrendWeight(value, units)] }}
             trendValues={values}
             formatValue={(weightKg) => formatTrendWeight(weightKg, units)}
-            chart={<MiniLine values={values} color="info" height={46} />}
+            chart={
+                knownValues.length > 1 ? (
+                    <MiniLine values={knownValues} color="info" height={46} />
+                ) : null
+            }
             details={t(value === null ? 'review.weight.noEntries' : 'review.weight.details')}
             onPress={() => navigation.navigate('Weight')}
         />

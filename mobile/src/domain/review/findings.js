@@ -3,8 +3,8 @@ import { computeMean, computeSum, roundToDecimals } from '../../utils/math';
 import { testGroupDifference } from './statistics';
 
 export const FINDINGS_WINDOW_DAYS = 180;
-export const MIN_DAY_COUNT = 28;
-export const MIN_GROUP_DAY_COUNT = 8;
+const MIN_DAY_COUNT = 28;
+const MIN_GROUP_DAY_COUNT = 8;
 
 // Below the usual 5%, because the comparisons run again on every new day.
 const FAMILY_ERROR_RATE = 0.02;
@@ -153,8 +153,8 @@ const assessComparison = (daysByNumber, comparison) => {
 };
 
 /**
- * Returns one result per comparison. `status` is 'found' (with `effect`), 'collecting' or
- * 'inconclusive' (both with `missingDayCount`), or 'notFound'.
+ * Returns one result per comparison. `status` is 'found', with `effect`, or else 'collecting',
+ * 'inconclusive' or 'notFound', with `missingDayCount`.
  */
 export const assessFindings = (history) => {
     const daysByNumber = indexDays(history);

@@ -30,10 +30,10 @@ const createSeries = (values) => {
     return { values, value, change };
 };
 
-const countGoalDays = (days, stepGoal) => ({
+const countGoalDays = (days, { today, stepGoal }) => ({
     sleep: days.filter(({ sleepMinutes }) => sleepMinutes >= SUFFICIENT_SLEEP_MINUTES).length,
     recovery: days.filter(({ advice }) => advice === 'trainHard').length,
-    activity: days.filter(({ steps }) => steps >= stepGoal).length,
+    activity: days.filter(({ date, steps }) => date < today && steps >= stepGoal).length,
 });
 
 /**
@@ -72,10 +72,10 @@ export const buildWeeklyReview = (history, { weekStart, today, stepGoal }) => {
         isFinished: finishedDayCount === DAYS_PER_WEEK,
         stepGoal,
         summaries,
-        goalDayCounts: countGoalDays(
-            filterFirstDays(dailySummaries, weekStart, DAYS_PER_WEEK),
+        goalDayCounts: countGoalDays(filterFirstDays(dailySummaries, weekStart, DAYS_PER_WEEK), {
+            today,
             stepGoal,
-        ),
+        }),
         workouts: {
             ...createSeries(summaries.map(({ workouts }) => workouts.workoutCount)),
             plannedCount: plannedWorkoutCount,
