@@ -22,12 +22,12 @@ const formatInitials = (name) =>
 
 /** The initials stay visible while the photo loads, and when it cannot be loaded. */
 const Avatar = ({ name, photoUrl, size = 44, color = getNameColor(name) }) => {
-    const { colors } = useTheme();
+    const { fills } = useTheme();
     const circleStyle = {
         width: size,
         height: size,
         borderRadius: size / 2,
-        backgroundColor: getTint(colors[color]),
+        backgroundColor: getTint(fills[color]),
     };
 
     return (

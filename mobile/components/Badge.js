@@ -6,10 +6,10 @@ import AppText from './AppText';
 import Icon from './Icon';
 
 const Badge = ({ text, icon, color = 'brand', style }) => {
-    const { colors } = useTheme();
+    const { fills } = useTheme();
 
     return (
-        <View style={[styles.badge, { backgroundColor: getTint(colors[color]) }, style]}>
+        <View style={[styles.badge, { backgroundColor: getTint(fills[color]) }, style]}>
             {icon && <Icon name={icon} size={14} color={color} />}
             <AppText variant="captionStrong" color={color} style={styles.text}>
                 {text}

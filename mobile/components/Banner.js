@@ -8,12 +8,12 @@ import Icon from './Icon';
 
 /** `action` holds the props of an optional button. */
 const Banner = ({ icon, color = 'warning', title, text, action }) => {
-    const { colors } = useTheme();
+    const { fills } = useTheme();
 
     return (
         <View
             aria-live="polite"
-            style={[styles.banner, { backgroundColor: getTint(colors[color]) }]}
+            style={[styles.banner, { backgroundColor: getTint(fills[color]) }]}
         >
             <Icon name={icon} size={19} color={color} />
             <AppText variant="detail" style={styles.text}>

@@ -14,7 +14,7 @@ const RADII = [49.5, 39.5, 29.5];
 const PULSE_MS = 1100;
 
 const ConcentricCircles = ({ size, color = 'brand', isPulsing = false, children }) => {
-    const { colors } = useTheme();
+    const { fills } = useTheme();
     const scale = useSharedValue(1);
     const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -36,9 +36,9 @@ const ConcentricCircles = ({ size, color = 'brand', isPulsing = false, children 
                             cx={50}
                             cy={50}
                             r={radius}
-                            fill={colors[color]}
+                            fill={fills[color]}
                             fillOpacity={0.04}
-                            stroke={colors[color]}
+                            stroke={fills[color]}
                             strokeOpacity={0.18}
                             strokeWidth={100 / size}
                         />

@@ -6,12 +6,12 @@ import Icon from './Icon';
 
 /** A tinted square around `icon`, or around `children` such as an illustration. */
 const IconTile = ({ icon, color = 'brand', size = 44, children }) => {
-    const { colors } = useTheme();
+    const { fills } = useTheme();
     const tileStyle = {
         width: size,
         height: size,
         borderRadius: size * 0.28,
-        backgroundColor: getTint(colors[color]),
+        backgroundColor: getTint(fills[color]),
     };
 
     return (

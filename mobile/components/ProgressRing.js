@@ -8,7 +8,7 @@ import { clampValue } from '../src/utils/math';
 
 /** Fills from empty to `progress` (0 to 1) when it appears. `children` stand in its centre. */
 const ProgressRing = ({ progress, size, thickness = size * 0.09, color = 'brand', children }) => {
-    const { colors } = useTheme();
+    const { colors, fills } = useTheme();
     const isMotionReduced = useReducedMotion();
     const [shownProgress, setShownProgress] = useState(0);
     useEffect(() => setShownProgress(clampValue(progress, 0, 1)), [progress]);
@@ -27,7 +27,7 @@ const ProgressRing = ({ progress, size, thickness = size * 0.09, color = 'brand'
                     progress={shownProgress}
                     size={size}
                     thickness={thickness}
-                    color={colors[color]}
+                    color={fills[color]}
                     borderWidth={0}
                     strokeCap={progress > 0 ? 'round' : 'butt'}
                     fill="none"

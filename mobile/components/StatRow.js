@@ -30,7 +30,13 @@ const StatRow = ({ stats }) => {
 const createStyles = ({ colors }) =>
     StyleSheet.create({
         row: { flexDirection: 'row' },
-        stat: { flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: 2 },
+        stat: {
+            flex: 1,
+            alignItems: 'center',
+            justifyContent: 'space-between',
+            gap: 2,
+            paddingHorizontal: 2,
+        },
         divider: { borderLeftWidth: 1, borderLeftColor: colors.outline },
     });
 

@@ -16,7 +16,7 @@ const MUTED_OPACITY = 0.4;
  * fields. ChartFrame documents the other props.
  */
 const BarChart = ({ bars, color = 'brand', formatY = formatNumber, ...frameProps }) => {
-    const { colors } = useTheme();
+    const { fills } = useTheme();
     const items = bars.map((bar, index) => ({ ...bar, x: index }));
 
     const renderBar = (bar, { scaleX, scaleY }) => {
@@ -31,7 +31,7 @@ const BarChart = ({ bars, color = 'brand', formatY = formatNumber, ...frameProps
                 width={width}
                 height={height}
                 rx={Math.min(5, width / 2, height / 2)}
-                fill={colors[bar.color ?? color]}
+                fill={fills[bar.color ?? color]}
                 opacity={bar.isMuted ? MUTED_OPACITY : 1}
             />
         );

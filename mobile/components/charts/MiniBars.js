@@ -9,14 +9,14 @@ const MUTED_OPACITY = 0.38;
 
 /** A small trend without axes. A null value is a gap. `highlightedIndex` mutes the other bars. */
 const MiniBars = ({ values, color, height = 28, gap = 3, highlightedIndex, style }) => {
-    const { colors } = useTheme();
+    const { colors, fills } = useTheme();
     const growth = useAnimatedFraction(1);
     const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: growth.get() }] }));
     const maxValue = Math.max(...values) || 1;
 
     const getBarStyle = (value, index) => ({
         height: Math.max(MIN_BAR_HEIGHT, (height * value) / maxValue),
-        backgroundColor: value === null ? colors.surfaceVariant : colors[color],
+        backgroundColor: value === null ? colors.surfaceVariant : fills[color],
         opacity: value === null || index === (highlightedIndex ?? index) ? 1 : MUTED_OPACITY,
     });
 

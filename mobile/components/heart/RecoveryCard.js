@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SHORT_TREND_DAYS, listTrendDays } from '../../src/domain/trends';
 import { formatDate, formatNumber } from '../../src/utils/format';
-import { describeRecovery } from '../../src/utils/recoveryDisplay';
-import { ADVICE_COLORS } from '../../src/utils/recoveryText';
+import { ADVICE_COLORS, describeRecovery } from '../../src/utils/recoveryText';
 import AppText from '../AppText';
 import Card from '../Card';
 import BarChart from '../charts/BarChart';

@@ -3,11 +3,10 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { useGreeting } from '../../src/hooks/useGreeting';
 import { useSyncStatus } from '../../src/hooks/useRing';
-import { describeRecovery } from '../../src/utils/recoveryDisplay';
+import { describeRecovery } from '../../src/utils/recoveryText';
 import AppText from '../AppText';
+import RecoveryRing from '../heart/RecoveryRing';
 import HeroCard from '../HeroCard';
-import MetricValue from '../MetricValue';
-import ProgressRing from '../ProgressRing';
 
 const describeFirstSync = (t, progress) => ({
     progress,
@@ -24,29 +23,14 @@ const RecoveryHero = ({ ring, recovery, onPress }) => {
     const greeting = useGreeting();
     const sync = useSyncStatus();
     const ringSize = Math.min(124, useWindowDimensions().width * 0.34);
-    const { progress, color, value, unit, caption, title, text } =
+    const { title, text, ...ringProps } =
         sync.isSyncing && ring?.lastSyncAt === null
             ? describeFirstSync(t, sync.progress)
             : describeRecovery(t, recovery);
 
     return (
         <HeroCard onPress={onPress} style={styles.card}>
-            <ProgressRing progress={progress} size={ringSize} color={color}>
-                <MetricValue
-                    variant="display"
-                    value={value}
-                    unit={unit}
-                    maxFontSizeMultiplier={1}
-                />
-                <AppText
-                    variant="label"
-                    color="textMedium"
-                    maxFontSizeMultiplier={1}
-                    style={styles.caption}
-                >
-                    {caption}
-                </AppText>
-            </ProgressRing>
+            <RecoveryRing size={ringSize} {...ringProps} />
             <View style={styles.texts}>
                 <AppText variant="detail" color="textMedium" numberOfLines={2}>
                     {greeting}
@@ -62,7 +46,6 @@ const RecoveryHero = ({ ring, recovery, onPress }) => {
 
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'center', gap: 18, minHeight: 160 },
-    caption: { fontSize: 10, marginTop: -3, marginBottom: 3 },
     texts: { flex: 1, gap: 4 },
 });
 

@@ -20,13 +20,14 @@ export const loadTodayOverview = async ({ database }, today) => {
     ]);
     const findSummary = (date) =>
         summaries.find((summary) => summary.date === date) ?? EMPTY_SUMMARY;
+    const restingHrs = listDates(addDays(today, 1 - TREND_DAYS), today).map(
+        (date) => findSummary(date).restingHr,
+    );
     return {
         summary: findSummary(today),
         recovery: assessRecovery(summaries, today),
         nightStages: sessions.filter(({ isInNight }) => isInNight).flatMap(({ stages }) => stages),
-        restingHrTrend: listDates(addDays(today, 1 - TREND_DAYS), today).map(
-            (date) => findSummary(date).restingHr,
-        ),
+        restingHrTrend: restingHrs.slice(restingHrs.findIndex(Number.isFinite)),
         hourlyKcal: Array.from(
             { length: 24 },
             (_, hour) => stepBuckets.find((bucket) => bucket.hour === hour)?.activeKcal ?? null,

@@ -25,6 +25,14 @@ export const LIGHT_COLORS = {
     fat: '#C77700',
 };
 
+/** Status text needs dark colours on a light ground. Rings, bars and tints use brighter ones. */
+export const LIGHT_FILLS = {
+    ...LIGHT_COLORS,
+    positive: '#0E9F6E',
+    warning: '#D98200',
+    danger: '#E0334F',
+};
+
 export const DARK_COLORS = {
     background: '#0C0B10',
     surface: '#18161F',

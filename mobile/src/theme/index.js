@@ -1,9 +1,16 @@
 import { createContext, useContext, useMemo } from 'react';
 
-import { DARK_COLORS, HERO_COLORS, LIGHT_COLORS } from './colors';
+import { DARK_COLORS, HERO_COLORS, LIGHT_COLORS, LIGHT_FILLS } from './colors';
 import { fonts, sizes, typography } from './tokens';
 
-const createTheme = (colors, isDark) => ({ colors, isDark, fonts, sizes, typography });
+const createTheme = (colors, isDark) => ({
+    colors,
+    fills: isDark ? colors : LIGHT_FILLS,
+    isDark,
+    fonts,
+    sizes,
+    typography,
+});
 
 const THEMES = {
     light: createTheme(LIGHT_COLORS, false),

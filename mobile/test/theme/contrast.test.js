@@ -3,6 +3,7 @@ import {
     HERO_COLORS,
     HERO_GRADIENT,
     LIGHT_COLORS,
+    LIGHT_FILLS,
     getTint,
 } from '../../src/theme/colors';
 
@@ -32,9 +33,9 @@ const computeContrast = (text, background, base = background) => {
 };
 
 describe.each([
-    ['light', LIGHT_COLORS],
-    ['dark', DARK_COLORS],
-])('%s theme', (_name, colors) => {
+    ['light', LIGHT_COLORS, LIGHT_FILLS],
+    ['dark', DARK_COLORS, DARK_COLORS],
+])('%s theme', (_name, colors, fills) => {
     test.each([...STATUS_COLORS, 'textHigh', 'textLow'])(
         '%s is legible on each surface',
         (name) => {
@@ -48,7 +49,7 @@ describe.each([
 
     test.each(STATUS_COLORS)('%s is legible on its own tint', (name) => {
         const contrasts = [colors.background, colors.surface].map((surface) =>
-            computeContrast(colors[name], getTint(colors[name]), surface),
+            computeContrast(colors[name], getTint(fills[name]), surface),
         );
 
         expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_CONTRAST);
