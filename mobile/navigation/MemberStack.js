@@ -7,6 +7,7 @@ import { CHAT_ROUTES } from './routes/chatRoutes';
 import { COACHING_ROUTES } from './routes/coachingRoutes';
 import { MEAL_ROUTES } from './routes/mealRoutes';
 import { PREMIUM_ROUTES } from './routes/premiumRoutes';
+import { REVIEW_ROUTES } from './routes/reviewRoutes';
 import { SETTINGS_ROUTES } from './routes/settingsRoutes';
 import { TRACKING_ROUTES } from './routes/trackingRoutes';
 import { TRAINING_ROUTES } from './routes/trainingRoutes';
@@ -20,6 +21,7 @@ const ROUTES = [
     ...COACHING_ROUTES,
     ...MEAL_ROUTES,
     ...PREMIUM_ROUTES,
+    ...REVIEW_ROUTES,
     ...SETTINGS_ROUTES,
     ...TRACKING_ROUTES,
     ...TRAINING_ROUTES,

@@ -4,6 +4,7 @@ import ErrorState from '../../components/ErrorState';
 import TodayMealsCard from '../../components/meals/TodayMealsCard';
 import MemberHeader from '../../components/MemberHeader';
 import OfflineBanner from '../../components/OfflineBanner';
+import TodayReviewCard from '../../components/review/TodayReviewCard';
 import SyncBanner from '../../components/ring/SyncBanner';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
@@ -61,6 +62,7 @@ const TodayScreen = ({ navigation }) => {
                     <SectionHeader title={t('today.plan')} />
                     <TodayWorkoutCard />
                     <TodayMealsCard />
+                    <TodayReviewCard />
                 </>
             )}
         </Screen>

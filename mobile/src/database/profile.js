@@ -1,10 +1,11 @@
 import { selectRow, upsertRows } from './sql';
 
+/** `weightKg` is that of the latest weight entry. */
 export const getProfile = async (executor) => {
     const row = await selectRow(
         executor,
         `SELECT goal, heightCm, weightKg, birthYear, sex, activityLevel, dietPref, allergies
-         FROM profile`,
+         FROM profile, (SELECT weightKg FROM weight_entries ORDER BY date DESC LIMIT 1)`,
     );
     return row && { ...row, allergies: JSON.parse(row.allergies) };
 };

@@ -1,13 +1,16 @@
 import { upsertProfile } from '../database/profile';
 import { upsertSettings } from '../database/settings';
 import { runTransaction } from '../database/sql';
+import { recordProfileWeight } from '../database/weightEntries';
+import { getToday } from '../utils/dates';
 import { renameAccount } from './authentication';
 import { savePreferences } from './preferences';
 import { invalidateQueries } from './queryInvalidation';
 
-export const saveProfile = async (context, { profile, units }) => {
+export const saveProfile = async (context, { profile: { weightKg, ...profile }, units }) => {
     await runTransaction(context.database, async (transaction) => {
         await upsertProfile(transaction, profile);
+        await recordProfileWeight(transaction, weightKg, getToday(context.adapters.clock));
         await upsertSettings(transaction, { units });
     });
     await invalidateQueries(context, 'profile', 'settings');

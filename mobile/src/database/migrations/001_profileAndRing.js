@@ -3,7 +3,6 @@ export const PROFILE_AND_RING = [
         id INTEGER PRIMARY KEY CHECK (id = 1),
         goal TEXT NOT NULL,
         heightCm INTEGER NOT NULL,
-        weightKg REAL NOT NULL,
         birthYear INTEGER NOT NULL,
         sex TEXT NOT NULL,
         activityLevel INTEGER NOT NULL,

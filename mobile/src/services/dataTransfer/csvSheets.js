@@ -94,4 +94,5 @@ export const CSV_SHEETS = [
         sortColumns: ['date', 'createdAt'],
         toRecords: (entry) => ({ date: entry.date, ...toNutritionCells(entry) }),
     },
+    { name: 'weight', table: 'weight_entries', toRecords: (entry) => entry },
 ];

@@ -16,6 +16,7 @@ export const MAX_LINE_BYTES = 4 * 1024 * 1024;
  */
 export const EXPORTED_TABLES = [
     { table: 'profile' },
+    { table: 'weight_entries' },
     { table: 'settings', pageSize: 100 },
     { table: 'sync_gaps' },
     { table: 'heart_samples', pageSize: 2000, mergeRows: insertHeartSamples },
