@@ -5,7 +5,7 @@ import { useRecovery } from '../../src/hooks/useTodayOverview';
 import { formatNumber } from '../../src/utils/format';
 import Banner from '../Banner';
 
-const DayGuidance = ({ day, targets }) => {
+const DayGuidance = ({ day, week: { targets, changedInput } }) => {
     const { t } = useTranslation();
     const { data: recovery } = useRecovery(day.date);
     const shortfall = ['kcal', 'proteinG']
@@ -25,7 +25,7 @@ const DayGuidance = ({ day, targets }) => {
                     text={t('meals.notices.lowRecoveryText')}
                 />
             )}
-            {shortfall && day.meals.length > 0 && (
+            {shortfall && day.meals.length > 0 && !changedInput && (
                 <Banner
                     icon="scale-unbalanced"
                     title={t(`meals.notices.shortfall.${shortfall.nutrient}.title`, {

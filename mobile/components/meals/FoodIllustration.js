@@ -4,7 +4,7 @@ import { SvgXml } from 'react-native-svg';
 import illustrations from '../../assets/food/illustrations.json';
 
 // For a name that a newer server sends.
-const FALLBACK_NAME = 'bowl-with-spoon';
+const FALLBACK_NAME = 'pot-of-food';
 
 const FoodIllustration = ({ name, size }) => (
     <View aria-hidden>

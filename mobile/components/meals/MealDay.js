@@ -33,7 +33,7 @@ const MealDay = ({ week, date, isTrainingDay, isGenerating, onGenerate, onNewPla
             {week.plan && !week.isPast && !isGenerating && (
                 <PlanNotices week={week} onNewPlan={onNewPlan} />
             )}
-            {!isPastDay && !isGenerating && <DayGuidance day={day} targets={week.targets} />}
+            {!isPastDay && !isGenerating && <DayGuidance day={day} week={week} />}
             <SectionHeader
                 title={t('meals.title')}
                 action={{

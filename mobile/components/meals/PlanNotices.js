@@ -16,7 +16,6 @@ const PlanNotices = ({ week: { plan, changedInput, unmatchedAllergies }, onNewPl
             {entries.length > 0 && (
                 <Banner
                     icon="shield-alert-outline"
-                    color="danger"
                     title={t('meals.notices.unmatchedTitle', { entries: entries.join(', ') })}
                     text={t('meals.notices.unmatchedText')}
                     action={{

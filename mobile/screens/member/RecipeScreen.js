@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ErrorState from '../../components/ErrorState';
 import IngredientList from '../../components/meals/IngredientList';
@@ -62,6 +63,13 @@ const RecipeScreen = ({ route }) => {
             {weekQuery.isLoadingError && <ErrorState query={weekQuery} />}
             {meal && (
                 <>
+                    {meal.isExcluded && (
+                        <Banner
+                            icon="shield-alert-outline"
+                            color="danger"
+                            text={t('meals.list.excludedText')}
+                        />
+                    )}
                     <RecipeHero meal={meal} />
                     <SectionHeader title={t('meals.recipe.ingredients')} />
                     <IngredientList meal={meal} />

@@ -18,8 +18,8 @@ const normalizeText = (text) =>
 const containsPhrase = (normalizedText, phrase) =>
     phrase !== '' && ` ${normalizedText} `.includes(` ${phrase} `);
 
-const findTermExclusions = (normalizedEntry) =>
-    ALLERGY_TERMS.filter(([term]) => containsPhrase(normalizedEntry, term)).map(
+const findTermExclusions = (normalizedText) =>
+    ALLERGY_TERMS.filter(([term]) => containsPhrase(normalizedText, term)).map(
         ([, exclusion]) => exclusion,
     );
 
@@ -28,6 +28,13 @@ const resolveEntry = (normalizedEntry) => {
     const exclusions = findTermExclusions(normalizedEntry);
     return exclusions.length > 0 ? exclusions : [{ allergens: [], phrases: [normalizedEntry] }];
 };
+
+/** An ingredient from a newer server has no bundled labels, so its name supplies the allergens. */
+const getIngredientLabels = ({ id, name }, mealDiet) =>
+    mealContent.ingredients[id] ?? {
+        diet: mealDiet,
+        allergens: findTermExclusions(normalizeText(name)).flatMap(({ allergens }) => allergens),
+    };
 
 /**
  * Returns `isSafe(meal)`. It also reads the bundled labels of each ingredient, so a meal with a
@@ -47,11 +54,11 @@ export const createSafetyCheck = ({ diet, allergies }) => {
     };
 
     return (meal) => {
-        const bundledIngredients = meal.ingredients.flatMap(
-            ({ id }) => mealContent.ingredients[id] ?? [],
+        const ingredientLabels = meal.ingredients.map((item) =>
+            getIngredientLabels(item, meal.diet),
         );
         const names = [meal.title, ...meal.ingredients.map(({ name }) => name)];
-        return [meal, ...bundledIngredients].every(hasSafeLabels) && names.every(isSafeName);
+        return [meal, ...ingredientLabels].every(hasSafeLabels) && names.every(isSafeName);
     };
 };
 

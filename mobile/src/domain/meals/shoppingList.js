@@ -25,11 +25,11 @@ const groupPortionsById = (meals) => {
 
 const sumGrams = (portions) => computeSum(portions.map(({ grams }) => grams));
 
-/** Counted foods are bought whole. Everything else is bought by weight and has no measure. */
+/** Foods that a recipe measures in spoons or cups are bought by weight and get no measure. */
 const sumMeasures = (portions) =>
     portions.every(({ measure }) => COUNTED_UNITS.includes(measure?.unit))
         ? {
-              quantity: Math.ceil(computeSum(portions.map(({ measure }) => measure.quantity))),
+              quantity: computeSum(portions.map(({ measure }) => measure.quantity)),
               unit: portions[0].measure.unit,
           }
         : null;
