@@ -6,13 +6,14 @@ import { formatTime } from '../../src/utils/format';
 import { formatMessageDate } from '../../src/utils/messageText';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import CheckInCard from '../review/CheckInCard';
 import Touchable from '../Touchable';
 import TextBubble from './TextBubble';
 
 /** Each component gets `message`, a ThreadMessage of src/domain/messages.js, and `connection`. */
 const CONTENT_BY_KIND = {
     text: TextBubble,
-    check_in: TextBubble,
+    check_in: CheckInCard,
     programme: TextBubble,
 };
 

@@ -161,3 +161,14 @@ test('retries the queue without a change of network state', async () => {
 
     expect(await listStatuses(context)).toEqual([['One', 'sent']]);
 });
+
+test.each([
+    ['trainer', 'granted'],
+    ['member', 'undetermined'],
+])('after the start, the notice permission of a %s is %s', async (role, expectedPermission) => {
+    const device = { notificationPermission: 'undetermined' };
+
+    const { adapters } = await createLiveConversation({ role, device });
+
+    expect(adapters.deviceStore.getState().notificationPermission).toBe(expectedPermission);
+});

@@ -2,6 +2,7 @@ import { connectEventSocket } from '../../api/eventSocket';
 import { getChatStore } from '../../stores/chatStore';
 import { SECOND_MS } from '../../utils/dates';
 import { combineSubscriptions } from '../appEvents';
+import { requestNoticePermission } from '../notices/notices';
 import { handleChatEvent } from './chatEvents';
 import { showChatNotices } from './chatNotices';
 import { refreshConnections } from './connections';
@@ -39,6 +40,10 @@ export const startChatTasks = (context) => {
             appState.isActive() && network.isOnline() ? startLiveUpdates(context) : null;
     };
     applyDeviceState();
+    // A trainer's first request arrives before any action of theirs could ask for the permission.
+    if (context.role === 'trainer') {
+        runChatTask(context, requestNoticePermission);
+    }
     return combineSubscriptions([
         appState.subscribe(applyDeviceState),
         network.subscribe(applyDeviceState),
