@@ -21,6 +21,16 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     upload_directory: Path = Path("uploads")
     code_requests_per_ip_per_hour: int = Field(default=30, ge=1)
+    messages_per_account_per_minute: int = Field(default=120, ge=1)
+
+
+class ServerSettings(EnvironmentSettings):
+    model_config = SettingsConfigDict(env_prefix="API_")
+
+    host: str = "127.0.0.1"
+    port: int = 8000
+    worker_count: int = Field(default=2, ge=1)
+    trusted_proxies: str = "127.0.0.1,::1"
 
 
 class SmtpSettings(EnvironmentSettings):

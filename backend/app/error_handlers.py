@@ -1,19 +1,17 @@
-import logging
 from collections.abc import Mapping
 from http import HTTPStatus
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
-from app.errors import ApiError, InvalidRequestError
+from app.database import report_outage
+from app.errors import ApiError, ConcurrentDeletionError, InvalidRequestError
 
 MAX_REPORTED_VALIDATION_ERRORS = 5
-
-logger = logging.getLogger(__name__)
 
 
 def create_error_response(
@@ -42,14 +40,13 @@ def register_error_handlers(app: FastAPI) -> None:
         code = HTTPStatus(error.status_code).name.lower()
         return create_error_response(error.status_code, code, error.detail, error.headers)
 
-    @app.exception_handler(ConnectionError)
     @app.exception_handler(PoolTimeoutError)
-    @app.exception_handler(DBAPIError)
-    async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
-        if isinstance(error, DBAPIError) and not error.connection_invalidated:
-            raise error
-        logger.warning("Database unavailable: %s", type(error).__name__)
-        return create_error_response(503, "database_unavailable", "No database connection")
+    async def handle_pool_timeout(request: Request, error: PoolTimeoutError) -> JSONResponse:
+        return await handle_api_error(request, report_outage(error))
+
+    @app.exception_handler(StaleDataError)
+    async def handle_deleted_row(request: Request, _: StaleDataError) -> JSONResponse:
+        return await handle_api_error(request, ConcurrentDeletionError())
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:

@@ -39,6 +39,11 @@ class NotFoundError(ApiError):
     code = "not_found"
 
 
+class ConcurrentDeletionError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("A record was deleted while the request was using it")
+
+
 class InvalidRequestError(ApiError):
     status_code = 422
     code = "invalid_request"
@@ -53,3 +58,9 @@ class RateLimitedError(ApiError):
             f"Rate limit {limit_name} exceeded; retry after {retry_after_seconds} s",
             {"Retry-After": str(retry_after_seconds)},
         )
+        self.retry_after_seconds = retry_after_seconds
+
+
+class DatabaseUnavailableError(ApiError):
+    status_code = 503
+    code = "database_unavailable"

@@ -10,6 +10,7 @@ from starlette.datastructures import State
 
 from app.database import SessionFactory
 from app.models.job_schedule import JobSchedule
+from app.services.cleanup import delete_expired_rows, delete_orphaned_files
 from app.services.purchase_rechecks import recheck_due_purchases
 
 POLL_INTERVAL_SECONDS = 15
@@ -29,6 +30,16 @@ JOBS = [
         "recheck_purchases",
         timedelta(minutes=1),
         lambda state: recheck_due_purchases(state.session_factory, state.verifiers),
+    ),
+    Job(
+        "delete_expired_rows",
+        timedelta(minutes=10),
+        lambda state: delete_expired_rows(state.session_factory),
+    ),
+    Job(
+        "delete_orphaned_files",
+        timedelta(hours=1),
+        lambda state: delete_orphaned_files(state.session_factory, state.settings),
     ),
 ]
 

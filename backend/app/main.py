@@ -1,11 +1,13 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from pathlib import Path
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from app.config import Settings, SmtpSettings
-from app.database import create_engine, create_session_factory
+from app.database import DATABASE_TIMEOUT_SECONDS, create_engine, create_session_factory
 from app.error_handlers import register_error_handlers
 from app.jobs import start_scheduler
 from app.middleware import BodyLimitErrorMiddleware, DefaultHeadersMiddleware
@@ -42,6 +44,7 @@ def create_api() -> FastAPI:
     app.add_middleware(DefaultHeadersMiddleware)
     register_error_handlers(app)
     app.include_router(api_router)
+    app.mount("/static", StaticFiles(directory=Path(__file__).parent / "static"))
     return app
 
 
@@ -52,11 +55,13 @@ def create_app(
     app.state.settings = settings
     app.state.mailer = mailer
     app.state.verifiers = verifiers or {}
-    app.state.engine = create_engine(str(settings.database_url))
+    app.state.engine = create_engine(
+        str(settings.database_url), statement_timeout_seconds=DATABASE_TIMEOUT_SECONDS
+    )
     app.state.session_factory = create_session_factory(app.state.engine)
     return app
 
 
 def create_production_app() -> FastAPI:
-    """The entry point of `uvicorn --factory`. Raises when a required setting is missing."""
+    """Builds the app of one worker. Raises when a required setting is missing."""
     return create_app(Settings(), mailer=Mailer(SmtpSettings()), verifiers=create_store_verifiers())

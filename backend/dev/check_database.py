@@ -1,16 +1,17 @@
-"""Exits with a one-line error when PostgreSQL is unreachable: `python -m dev.check_database`."""
+"""Exits with a short error when PostgreSQL is unreachable: `python -m dev.check_database`."""
 
 import asyncio
 import sys
 
-from dev.database import DatabaseUnreachableError, connect_to_cluster, get_database_url
+from app.errors import DatabaseUnavailableError
+from dev.database import connect_to_cluster, get_database_url
 
 
 async def find_connection_error() -> str | None:
     try:
         async with connect_to_cluster(get_database_url()):
             return None
-    except DatabaseUnreachableError as error:
+    except DatabaseUnavailableError as error:
         return str(error)
 
 

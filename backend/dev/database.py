@@ -2,34 +2,22 @@
 
 import asyncio
 import os
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import asynccontextmanager
-from pathlib import Path
 from uuid import uuid4
 
 from alembic import command
-from alembic.config import Config
-from asyncpg import PostgresError
-from sqlalchemy import make_url, text
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy import Executable, make_url, text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from app.database import create_engine
+from app.database import create_alembic_config, create_engine
+from app.errors import DatabaseUnavailableError
 
 DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@127.0.0.1:5432/ringside"
-ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
-
-
-class DatabaseUnreachableError(Exception):
-    pass
 
 
 def get_database_url() -> str:
     return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
-
-
-def create_alembic_config(database_url: str) -> Config:
-    return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
 
 
 @asynccontextmanager
@@ -38,9 +26,9 @@ async def connect_to_cluster(database_url: str) -> AsyncIterator[AsyncConnection
     engine = create_engine(url.set(database="postgres"))
     try:
         connection = await engine.execution_options(isolation_level="AUTOCOMMIT").connect()
-    except (OSError, DBAPIError, PostgresError) as error:
-        raise DatabaseUnreachableError(
-            f"Cannot connect to PostgreSQL at {url} ({type(error).__name__}): "
+    except DatabaseUnavailableError as error:
+        raise DatabaseUnavailableError(
+            f"Cannot connect to PostgreSQL at {url}: "
             "start PostgreSQL, or set DATABASE_URL to its address."
         ) from error
     try:
@@ -74,3 +62,15 @@ async def create_temporary_database() -> AsyncIterator[str]:
     finally:
         async with connect_to_cluster(get_database_url()) as connection:
             await connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")
+
+
+async def insert_bulk_data(
+    database_url: str, statements: Sequence[Executable], parameters: Mapping[str, object]
+) -> None:
+    """Runs `statements` without the app's statement timeout, and updates the statistics."""
+    engine = create_engine(database_url)
+    async with engine.execution_options(isolation_level="AUTOCOMMIT").connect() as connection:
+        for statement in statements:
+            await connection.execute(statement, parameters)
+        await connection.execute(text("VACUUM ANALYZE"))
+    await engine.dispose()

@@ -17,13 +17,15 @@ HOST = "127.0.0.1"
 class Inbox(MessageHandler):
     smtp_settings: SmtpSettings
 
-    def __init__(self) -> None:
+    def __init__(self, is_verbose: bool) -> None:
         super().__init__()
+        self.is_verbose = is_verbose
         self.messages: list[Message] = []
 
     def handle_message(self, message: Message) -> None:
         self.messages.append(message)
-        print(f"Mail to {message['To']}: {message['Subject']}", flush=True)
+        if self.is_verbose:
+            print(f"Mail to {message['To']}: {message['Subject']}", flush=True)
 
     def find_latest_code(self, email: str | None = None) -> str | None:
         for message in reversed(self.messages):
@@ -34,8 +36,8 @@ class Inbox(MessageHandler):
 
 
 @asynccontextmanager
-async def run_inbox() -> AsyncIterator[Inbox]:
-    inbox = Inbox()
+async def run_inbox(*, is_verbose: bool = False) -> AsyncIterator[Inbox]:
+    inbox = Inbox(is_verbose)
     loop = asyncio.get_running_loop()
     async with await loop.create_server(lambda: SMTP(inbox, hostname=HOST), HOST, 0) as server:
         inbox.smtp_settings = SmtpSettings(

@@ -14,15 +14,11 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from app.config import Settings
+from app.errors import DatabaseUnavailableError
 from app.main import create_app
 from app.services.mail import Mailer
 from dev import coaching_routes, routes
-from dev.database import (
-    DatabaseUnreachableError,
-    create_temporary_database,
-    get_database_url,
-    prepare_database,
-)
+from dev.database import create_temporary_database, get_database_url, prepare_database
 from dev.inbox import Inbox, run_inbox
 from dev.purchases import create_fake_verifiers
 from dev.seed import seed_database
@@ -62,7 +58,7 @@ async def serve_app(host: str, port: int, is_temporary: bool) -> None:
         else:
             database_url, upload_directory = get_database_url(), UPLOAD_DIRECTORY
             await prepare_database(database_url)
-        inbox = await stack.enter_async_context(run_inbox())
+        inbox = await stack.enter_async_context(run_inbox(is_verbose=True))
         app = create_dev_app(database_url, upload_directory, inbox)
         await seed_database(app)
         # Uvicorn raises the signal again after its shutdown, which would cancel the clean-up.
@@ -79,7 +75,7 @@ def run_server(
     try:
         with suppress(KeyboardInterrupt):
             asyncio.run(serve_app(host, port, temporary))
-    except DatabaseUnreachableError as error:
+    except DatabaseUnavailableError as error:
         sys.exit(str(error))
 
 

@@ -1,7 +1,7 @@
 import asyncio
 
 from alembic import context
-from sqlalchemy import Connection
+from sqlalchemy import Connection, func, select
 
 from app.config import DatabaseSettings
 from app.database import create_engine
@@ -11,6 +11,8 @@ from app.models.base import Base
 def apply_migrations(connection: Connection) -> None:
     context.configure(connection=connection, target_metadata=Base.metadata)
     with context.begin_transaction():
+        # Hosts that start at the same time migrate one after another.
+        connection.execute(select(func.pg_advisory_xact_lock(func.hashtext("migrations"))))
         context.run_migrations()
 
 

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from app.routes import account, auth, coaching, entitlements, health, meal_plans
+from app.routes import account, auth, coaching, deletion_page, entitlements, health, meal_plans
 from app.schemas.base import ErrorResponse
 
 api_router = APIRouter(
@@ -15,3 +15,4 @@ api_router.include_router(account.router)
 api_router.include_router(entitlements.router)
 api_router.include_router(meal_plans.router)
 api_router.include_router(coaching.router)
+api_router.include_router(deletion_page.router)

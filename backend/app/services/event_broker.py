@@ -10,7 +10,7 @@ from uuid import UUID
 import asyncpg
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from app.database import CONNECTION_TIMEOUT_SECONDS
+from app.database import DATABASE_TIMEOUT_SECONDS
 from app.schemas.event import ControlEvent
 from app.services.events import CHANNEL, Notification
 
@@ -77,8 +77,8 @@ class EventBroker:
     async def listen_until_disconnected(self) -> None:
         connection = await asyncpg.connect(
             **self.connect_arguments,
-            timeout=CONNECTION_TIMEOUT_SECONDS,
-            command_timeout=CONNECTION_TIMEOUT_SECONDS,
+            timeout=DATABASE_TIMEOUT_SECONDS,
+            command_timeout=DATABASE_TIMEOUT_SECONDS,
             server_settings={"application_name": CHANNEL},
         )
         try:

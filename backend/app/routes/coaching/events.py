@@ -5,12 +5,11 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from typing import TypeVar
 
-from asyncpg import PostgresError
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, WebSocketException
 from pydantic import ValidationError
-from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
-from app.errors import UnauthorizedError
+from app.errors import DatabaseUnavailableError, UnauthorizedError
 from app.schemas.event import AuthenticationFrame, ControlEvent, PingFrame
 from app.services.event_broker import CloseCode, EventBroker, Subscription
 from app.services.tokens import authenticate_token, decode_token
@@ -56,7 +55,7 @@ async def verify_token(app: FastAPI, encoded_token: str) -> None:
     try:
         async with app.state.session_factory() as session:
             await authenticate_token(session, app.state.settings, encoded_token=encoded_token)
-    except (OSError, PostgresError, SQLAlchemyError) as error:
+    except (DatabaseUnavailableError, PoolTimeoutError) as error:
         raise WebSocketException(CloseCode.TRY_AGAIN_LATER) from error
 
 

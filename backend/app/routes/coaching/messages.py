@@ -1,11 +1,9 @@
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, FastAPI, Query, Request
+from fastapi import APIRouter, Query
 
-from app.dependencies import DatabaseSession, RegisteredAccount
+from app.dependencies import AppSettings, DatabaseSession, RegisteredAccount
 from app.schemas.message import (
     MessagePage,
     MessageQuery,
@@ -13,23 +11,9 @@ from app.schemas.message import (
     MessageResponse,
     ReadCursorRequest,
 )
-from app.services.coaching.messages import (
-    MessageSettings,
-    advance_read_cursor,
-    load_message_page,
-    store_message,
-)
+from app.services.coaching.messages import advance_read_cursor, load_message_page, store_message
 
-
-@asynccontextmanager
-async def load_message_settings(app: FastAPI) -> AsyncIterator[None]:
-    app.state.message_settings = MessageSettings()
-    yield
-
-
-router = APIRouter(
-    prefix="/connections/{connection_id}", tags=["messages"], lifespan=load_message_settings
-)
+router = APIRouter(prefix="/connections/{connection_id}", tags=["messages"])
 
 
 @router.get("/messages")
@@ -51,10 +35,9 @@ async def send_message(
     body: MessageRequest,
     account: RegisteredAccount,
     session: DatabaseSession,
-    request: Request,
+    settings: AppSettings,
 ) -> MessageResponse:
     """A repeated `clientId` returns the stored message."""
-    settings = request.app.state.message_settings
     return await store_message(
         session, settings, sender=account, connection_id=connection_id, request=body
     )

@@ -2,11 +2,10 @@ from datetime import UTC, datetime, timedelta
 from typing import Any
 from uuid import UUID, uuid4
 
-from pydantic import Field
 from sqlalchemy import Executable, Integer, Text, Uuid, bindparam, func, select, text, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.config import EnvironmentSettings
+from app.config import Settings
 from app.errors import WrongRoleError
 from app.models.account import Account, Role
 from app.models.connection import Connection
@@ -58,13 +57,9 @@ APPEND_MESSAGE = text("""
 """)
 
 
-class MessageSettings(EnvironmentSettings):
-    messages_per_account_per_minute: int = Field(default=120, ge=1)
-
-
 async def store_message(
     session: AsyncSession,
-    settings: MessageSettings,
+    settings: Settings,
     *,
     sender: Account,
     connection_id: UUID,
