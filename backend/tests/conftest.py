@@ -3,22 +3,20 @@ from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
-from httpx import ASGITransport, AsyncClient
 
 from app.config import Settings
+from app.errors import DatabaseUnavailableError
 from app.main import create_app
 from app.models.account import Account, Role
 from app.models.base import Base
 from app.services.mail import Mailer
 from app.services.tokens import issue_token
-from dev.database import DatabaseUnreachableError, create_temporary_database
+from dev.database import create_temporary_database
 from dev.inbox import run_inbox
 from dev.purchases import create_fake_verifiers, grant_premium
-
-
-def pytest_configure(config):
-    # Apple's library passes its keys to PyJWT in a deprecated form.
-    config.addinivalue_line("filterwarnings", "ignore:Passing a key::appstoreserverlibrary")
+from dev.trainers import create_verified_profile
+from tests.coaching.helpers import User
+from tests.helpers import connect_client
 
 
 @pytest.fixture(scope="session")
@@ -26,7 +24,7 @@ async def database_url():
     try:
         async with create_temporary_database() as url:
             yield url
-    except DatabaseUnreachableError as error:
+    except DatabaseUnavailableError as error:
         pytest.exit(str(error), returncode=1)
 
 
@@ -97,7 +95,7 @@ async def create_client(app, settings, session_factory):
     async with AsyncExitStack() as stack:
 
         async def create(account=None):
-            client = AsyncClient(transport=ASGITransport(app), base_url="http://testserver")
+            client = connect_client(app)
             if account is not None:
                 async with session_factory.begin() as session:
                     token = issue_token(session, settings, account_id=account.id)
@@ -127,3 +125,36 @@ async def premium_member_client(session_factory, member, member_client):
     async with session_factory.begin() as session:
         await grant_premium(session, account_id=member.id)
     return member_client
+
+
+@pytest.fixture
+def create_member(create_account, create_client, session_factory):
+    async def create(is_premium=True):
+        account = await create_account()
+        if is_premium:
+            async with session_factory.begin() as session:
+                await grant_premium(session, account_id=account.id)
+        return User(account, await create_client(account))
+
+    return create
+
+
+@pytest.fixture
+def create_trainer(create_account, create_client, session_factory):
+    async def create(display_name="Maya Okafor", is_verified=True):
+        account = await create_account(Role.TRAINER, display_name)
+        if is_verified:
+            async with session_factory.begin() as session:
+                await create_verified_profile(session, account=account)
+        return User(account, await create_client(account))
+
+    return create
+
+
+@pytest.fixture
+def execute_statement(session_factory):
+    async def execute(statement):
+        async with session_factory.begin() as session:
+            return await session.execute(statement)
+
+    return execute

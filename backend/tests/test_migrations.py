@@ -4,9 +4,9 @@ from alembic import command
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 
-from app.database import create_engine
+from app.database import create_alembic_config, create_engine
 from app.models.base import Base
-from dev.database import create_alembic_config, create_temporary_database
+from dev.database import create_temporary_database
 
 
 def compare_with_models(connection):

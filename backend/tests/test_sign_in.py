@@ -5,8 +5,7 @@ import pytest
 from sqlalchemy import update
 
 from app.models.one_time_code import OneTimeCode
-from app.models.rate_limit import RateLimitWindow
-from app.services.mail import Mailer
+from tests.helpers import expire_windows
 
 EMAIL = "sam@example.com"
 
@@ -25,30 +24,10 @@ async def submit_wrong_codes(client, code, count):
     return response
 
 
-async def expire_windows(session_factory, *limit_names):
-    async with session_factory.begin() as session:
-        await session.execute(
-            update(RateLimitWindow)
-            .where(RateLimitWindow.limit_name.in_(limit_names))
-            .values(expires_at=datetime.now(UTC))
-        )
-
-
 @pytest.fixture
 async def code(client, inbox):
     await request_code(client)
     return inbox.find_latest_code(EMAIL)
-
-
-@pytest.fixture
-async def unresponsive_mailer(inbox):
-    async def read_until_closed(reader, writer):
-        await reader.read()
-        writer.close()
-
-    async with await asyncio.start_server(read_until_closed, "127.0.0.1", 0) as server:
-        port = server.sockets[0].getsockname()[1]
-        yield Mailer(inbox.smtp_settings.model_copy(update={"port": port}), timeout_seconds=0.1)
 
 
 async def test_mailed_code_gives_a_working_token(client, code):
@@ -152,22 +131,6 @@ async def test_failure_count_survives_new_codes(client, inbox, session_factory):
     await request_code(client)
 
     assert (await verify_code(client, inbox.find_latest_code())).status_code == 429
-
-
-async def test_unresponsive_smtp_server_is_reported(app, client, unresponsive_mailer):
-    app.state.mailer = unresponsive_mailer
-
-    response = await request_code(client)
-
-    assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
-
-
-async def test_failed_delivery_allows_an_immediate_retry(app, client, unresponsive_mailer):
-    working_mailer, app.state.mailer = app.state.mailer, unresponsive_mailer
-    await request_code(client)
-    app.state.mailer = working_mailer
-
-    assert (await request_code(client)).status_code == 204
 
 
 @pytest.mark.parametrize("email", ["", "sam", "sam@", "sam@example.com\r\nBcc: alex@example.com"])

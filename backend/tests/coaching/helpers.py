@@ -102,10 +102,6 @@ async def create_connection(member, trainer):
     return connection_id
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 def encode_image(image=None, image_format="JPEG", **options):
     output = BytesIO()
     (image or Image.new("RGB", (64, 64), "red")).save(output, image_format, **options)

@@ -8,7 +8,8 @@ from fastapi import FastAPI
 
 from app.routes import coaching
 from app.services.accounts import get_or_create_account
-from tests.coaching.helpers import PROFILE, SLEEP, WEEK_START, encode_image, get_error
+from tests.coaching.helpers import PROFILE, SLEEP, WEEK_START, encode_image
+from tests.helpers import get_error
 
 PUBLIC_ROUTE = ("GET", "/trainers/{trainer_id}/photos/{file_name}")
 CONNECTION_PATH = "/connections/{connection_id}"

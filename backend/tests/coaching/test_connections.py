@@ -3,7 +3,8 @@ import asyncio
 import pytest
 
 from app.services.coaching.connections import REQUEST_LIMIT
-from tests.coaching.helpers import create_connection, get_error
+from tests.coaching.helpers import create_connection
+from tests.helpers import get_error
 
 
 async def list_states(user):

@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.coaching.helpers import create_connection, get_error
+from tests.coaching.helpers import create_connection
+from tests.helpers import get_error
 
 
 @pytest.fixture

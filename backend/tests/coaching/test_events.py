@@ -212,6 +212,23 @@ async def test_suspension_closes_the_socket(open_socket, second_app, member, ses
     assert second_app.state.event_broker.subscriptions == {}
 
 
+async def test_account_deletion_closes_the_socket(open_socket, member):
+    websocket = await open_socket(member)
+
+    await member.client.delete("/account")
+
+    assert await wait_for_close_code(websocket) == 4401
+
+
+async def test_account_deletion_is_delivered(open_socket, member, trainer, connection_id):
+    websocket = await open_socket(trainer)
+
+    await member.client.delete("/account")
+
+    assert await receive_event(websocket) == {"type": "connection", "connectionId": connection_id}
+    assert await trainer.get_json("/connections") == []
+
+
 async def test_reconnected_listener_requests_a_catch_up(
     open_socket, member, trainer, connection_id, execute_statement
 ):

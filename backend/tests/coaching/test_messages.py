@@ -3,7 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.coaching.helpers import create_connection, get_error
+from tests.coaching.helpers import create_connection
+from tests.helpers import get_error
 
 CLIENT_ID = str(uuid4())
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.coaching.helpers import get_error
+from tests.helpers import get_error
 
 
 async def test_block_hides_the_chat_from_both_parties(member, trainer, connection_id):

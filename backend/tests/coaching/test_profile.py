@@ -4,7 +4,8 @@ import pytest
 from sqlalchemy import update
 
 from app.models.trainer import ReviewState, Trainer
-from tests.coaching.helpers import PDF, PROFILE, TODAY, get_error
+from tests.coaching.helpers import PDF, PROFILE, TODAY
+from tests.helpers import get_error
 
 EXPIRE_CERTIFICATIONS = update(Trainer).values(certification_expires_on=TODAY - timedelta(days=1))
 

@@ -5,7 +5,8 @@ import pytest
 from sqlalchemy import select
 
 from app.models.connection import SharedSummary
-from tests.coaching.helpers import SLEEP, WEEK_START, WORKOUTS, create_connection, get_error
+from tests.coaching.helpers import SLEEP, WEEK_START, WORKOUTS, create_connection
+from tests.helpers import get_error
 
 WEEK_STARTS = [str(WEEK_START - timedelta(weeks=index)) for index in range(8)]
 

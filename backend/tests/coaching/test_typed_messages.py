@@ -1,6 +1,6 @@
 import pytest
 
-from tests.coaching.helpers import get_error
+from tests.helpers import get_error
 
 CHECK_IN = {"weekStart": "2027-01-04", "energy": 4, "soreness": 2}
 EXERCISE = {

@@ -4,7 +4,8 @@ import pytest
 from PIL import ExifTags, Image
 
 from app.services.coaching.uploads import MAX_UPLOAD_BYTES
-from tests.coaching.helpers import PDF, encode_image, get_error
+from tests.coaching.helpers import PDF, encode_image
+from tests.helpers import get_error
 
 
 @pytest.fixture

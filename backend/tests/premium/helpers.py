@@ -1,17 +1,11 @@
 from datetime import UTC, datetime, timedelta
 
-from httpx import ASGITransport, AsyncClient
-
 MONTHLY = "ringside.premium.monthly"
 YEARLY = "ringside.premium.yearly"
 START_TIME = datetime.now(UTC).replace(microsecond=0)
 YESTERDAY = START_TIME - timedelta(days=1)
 NEXT_MONTH = START_TIME + timedelta(days=30)
 NEXT_YEAR = START_TIME + timedelta(days=365)
-
-
-def connect_client(app):
-    return AsyncClient(transport=ASGITransport(app), base_url="http://testserver")
 
 
 def create_receipt(store, purchase_token):
@@ -32,7 +26,3 @@ async def has_premium(client):
 
 async def get_expiry(client):
     return datetime.fromisoformat((await get_entitlement(client))["expiresAt"])
-
-
-def get_error(response):
-    return response.status_code, response.json().get("code")

@@ -1,12 +1,12 @@
 import pytest
 
+from tests.helpers import get_error
 from tests.premium.certificates import CertificateChain
 from tests.premium.helpers import (
     NEXT_MONTH,
     NEXT_YEAR,
     YESTERDAY,
     create_receipt,
-    get_error,
     get_expiry,
     has_premium,
     post_receipt,

@@ -1,13 +1,8 @@
 import pytest
 
 from dev.main import create_dev_app
-from tests.premium.helpers import (
-    MONTHLY,
-    connect_client,
-    create_receipt,
-    has_premium,
-    post_receipt,
-)
+from tests.helpers import connect_client
+from tests.premium.helpers import MONTHLY, create_receipt, has_premium, post_receipt
 
 
 @pytest.fixture

@@ -1,13 +1,13 @@
 import pytest
 
 from app.services.purchase_rechecks import recheck_due_purchases
+from tests.helpers import get_error
 from tests.premium.helpers import (
     MONTHLY,
     NEXT_MONTH,
     NEXT_YEAR,
     YEARLY,
     YESTERDAY,
-    get_error,
     get_expiry,
     has_premium,
     post_receipt,

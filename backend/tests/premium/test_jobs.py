@@ -5,10 +5,11 @@ from unittest.mock import AsyncMock
 import pytest
 from sqlalchemy import update
 
-from app.jobs import JOBS, Job, run_job_if_due
+from app.jobs import Job, run_job_if_due
 from app.main import create_app
 from app.models.job_schedule import JobSchedule
 from app.models.purchase import Purchase
+from tests.helpers import run_job
 from tests.premium.helpers import (
     NEXT_MONTH,
     NEXT_YEAR,
@@ -87,8 +88,7 @@ async def test_registered_job_rechecks_purchases(app, subscription, member_clien
     subscription.expires_at = NEXT_YEAR
     async with session_factory.begin() as session:
         await session.execute(update(Purchase).values(next_check_at=YESTERDAY))
-    [recheck_job] = [job for job in JOBS if job.name == "recheck_purchases"]
 
-    await run_job_if_due(recheck_job, app.state)
+    await run_job(app, "recheck_purchases")
 
     assert await get_expiry(member_client) == NEXT_YEAR

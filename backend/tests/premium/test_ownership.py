@@ -1,10 +1,7 @@
 import asyncio
 
-from tests.premium.helpers import (
-    get_error,
-    has_premium,
-    post_receipt,
-)
+from tests.helpers import get_error
+from tests.premium.helpers import has_premium, post_receipt
 
 OWNERSHIP_ERROR = (409, "purchase_owned_by_other_account")
 

@@ -2,14 +2,8 @@ import pytest
 from pydantic import ValidationError
 
 from app.main import create_production_app
-from tests.premium.helpers import (
-    MONTHLY,
-    connect_client,
-    create_receipt,
-    get_error,
-    has_premium,
-    post_receipt,
-)
+from tests.helpers import connect_client, get_error
+from tests.premium.helpers import MONTHLY, create_receipt, has_premium, post_receipt
 
 pytestmark = pytest.mark.usefixtures("production_environment")
 

@@ -7,6 +7,7 @@ from app.errors import PremiumRequiredError
 from app.models.account import Role
 from app.services.entitlements import require_premium
 from app.services.purchases import VERIFICATION_LIMIT
+from tests.helpers import get_error
 from tests.premium.helpers import (
     MONTHLY,
     NEXT_MONTH,
@@ -15,7 +16,6 @@ from tests.premium.helpers import (
     YESTERDAY,
     create_receipt,
     get_entitlement,
-    get_error,
     get_expiry,
     has_premium,
     post_receipt,
