@@ -1,6 +1,6 @@
+import { pickFile } from './support/dataTransfer.js';
 import { expect, test } from './support/fixtures.js';
 import {
-    chooseFile,
     connectAccounts,
     createTrainer,
     createUniqueName,
@@ -9,16 +9,18 @@ import {
     signInTrainer,
 } from './support/trainers.js';
 
+const DIRECTORY_PAGE_SIZE = 20;
+
 test('a new trainer submits a profile, and is listed after approval', async ({ app }) => {
     const displayName = createUniqueName('Carys');
     const { account } = await app.signIn({ displayName, role: 'trainer', hasProfile: false });
     const photo = { name: 'photo.png', mimeType: 'image/png' };
     await fillTrainerProfile(app);
-    await chooseFile(app, 'Add photo', { ...photo, buffer: Buffer.from('Not an image') });
+    await pickFile(app, 'Add photo', { ...photo, buffer: Buffer.from('Not an image') });
     await app.pressControl('Submit for review');
     await expect(app.getText(/We couldn't read that photo/)).toBeVisible();
 
-    await chooseFile(app, 'Change photo', { ...photo, buffer: await app.page.screenshot() });
+    await pickFile(app, 'Change photo', { ...photo, buffer: await app.page.screenshot() });
     await app.pressControl('Submit for review');
     await expect(app.getText("We're checking your certificate")).toBeVisible();
     await reviewTrainer(app, 'approval', { email: account.email });
@@ -53,6 +55,26 @@ test('a member searches and filters the directory', async ({ app }) => {
     await app.pressControl('Italian', 'radio');
     await expect(app.getControl(/^Priya Nair/)).toBeHidden();
     await expect(app.getControl(/^Giulia Romano/)).toBeVisible();
+});
+
+test('scrolling to the end of the directory loads the next page', async ({ app }) => {
+    const search = createUniqueName('Coach');
+    const accounts = [];
+    for (let index = 0; index <= DIRECTORY_PAGE_SIZE; index += 1) {
+        accounts.push((await createTrainer(app, `${search} ${index}`)).account);
+    }
+    // Unrated trainers are listed by descending id.
+    const [lastAccount] = accounts.sort((first, second) => (first.id < second.id ? -1 : 1));
+    await app.signIn();
+    await app.openTab('Trainers');
+    await app.enterText('Search by name', search);
+    await expect(app.getText(new RegExp(search))).toBeVisible();
+
+    await expect(async () => {
+        await app.getText(new RegExp(search)).hover();
+        await app.page.mouse.wheel(0, 4000);
+        await expect(app.getText(lastAccount.displayName)).toBeVisible({ timeout: 1000 });
+    }).toPass();
 });
 
 test('a client rates a trainer, and the last rating is stored', async ({ app }) => {
@@ -102,7 +124,7 @@ test("the trainer's phone follows what the member shares", async ({ openApp }) =
 
     await member.setDeviceState({ isOnline: false });
     await member.pressControl('Sleep', 'switch');
-    await expect(member.getText("Deleted once you're back online")).toBeVisible();
+    await expect(member.getText('Will be deleted when online')).toBeVisible();
     await member.setDeviceState({ isOnline: true });
     await expect(trainer.getText('Sleep is not shared')).toBeVisible();
     await expect(trainer.getControl(/^Sleep over 8 weeks/, 'img')).toBeHidden();

@@ -51,7 +51,11 @@ test('Directory, requests and sharing', async ({ app }) => {
 
     await app.pressControl(/^Your trainer Priya/);
     await captureScreen(app, 'trainers/detail-active');
+    await app.getText(/^Only the average is shown/).scrollIntoViewIfNeeded();
+    await captureScreen(app, 'trainers/rating');
     await app.pressControl(/^Share settings/);
+    await captureScreen(app, 'trainers/share-settings-off');
+    await app.pressControl('Recovery', 'switch');
     await app.pressControl('Sleep', 'switch');
     await app.pressControl('Workouts', 'switch');
     await expect(app.getText(/^Workouts ·/)).toBeVisible();

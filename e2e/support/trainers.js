@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { API_URL } from './addresses.js';
+import { pickFile } from './dataTransfer.js';
 import { expect } from './fixtures.js';
 
 const CERTIFICATE_FILE = {
@@ -46,14 +47,6 @@ export const connectAccounts = async (app, memberSession, trainerSession) => {
     });
 };
 
-export const chooseFile = async (app, controlName, file) => {
-    const [chooser] = await Promise.all([
-        app.page.waitForEvent('filechooser'),
-        app.pressControl(controlName),
-    ]);
-    await chooser.setFiles(file);
-};
-
 /** Fills every field of the profile form except the name and the photo. */
 export const fillTrainerProfile = async (app) => {
     await app.pressControl('Endurance', 'checkbox');
@@ -69,10 +62,10 @@ export const fillTrainerProfile = async (app) => {
     await app.enterText('Expiry day', '5');
     await app.enterText('Expiry month', '3');
     await app.enterText('Expiry year', String(new Date().getFullYear() + 2));
-    await chooseFile(app, /^Certificate file/, CERTIFICATE_FILE);
+    await pickFile(app, /^Certificate file/, CERTIFICATE_FILE);
 };
 
-/** `decision` is 'approval' or 'rejection'. The app learns of it when it returns to the foreground. */
+/** `decision` is 'approval' or 'rejection'. The app reloads its profile on each foreground. */
 export const reviewTrainer = async (app, decision, data) => {
     await callApi(app, 'POST', `/dev/trainers/${decision}`, { data });
     await app.setDeviceState({ isAppActive: false });

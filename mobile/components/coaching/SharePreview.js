@@ -50,7 +50,7 @@ const SharePreview = ({ categories, trainerName }) => {
     const { data: summary } = useWeeklySummary(weekStart);
 
     return (
-        <View style={styles.preview}>
+        <View style={[styles.preview, categories.length === 0 && styles.fill]}>
             <CardLabel>{t('coaching.sharing.preview')}</CardLabel>
             {categories.length === 0 ? (
                 <View style={styles.empty}>
@@ -76,7 +76,7 @@ const SharePreview = ({ categories, trainerName }) => {
                     />
                 ))}
             {categories.length > 0 && weekStart === currentWeekStart && (
-                <AppText variant="caption" color="textLow" style={styles.footnote}>
+                <AppText variant="caption" color="textLow">
                     {t('coaching.sharing.currentWeekNote')}
                 </AppText>
             )}
@@ -87,7 +87,6 @@ const SharePreview = ({ categories, trainerName }) => {
 const createStyles = ({ colors, sizes }) =>
     StyleSheet.create({
         preview: {
-            flexGrow: 1,
             gap: 6,
             padding: 14,
             borderRadius: sizes.cardRadius,
@@ -100,7 +99,7 @@ const createStyles = ({ colors, sizes }) =>
             gap: 12,
             padding: 16,
         },
-        footnote: { marginTop: 'auto' },
+        fill: { flexGrow: 1 },
         category: {
             gap: 4,
             paddingTop: 8,

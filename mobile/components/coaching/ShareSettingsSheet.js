@@ -74,7 +74,20 @@ const ShareSettingsSheet = ({ connection, isVisible, onClose }) => {
             isVisible={isVisible}
             onClose={onClose}
             title={t('coaching.sharing.title', { name })}
-            footer={<Button title={t('common.actions.done')} onPress={onClose} />}
+            footer={
+                <>
+                    {sharedCategories.length > 0 && (
+                        <Button
+                            variant="text"
+                            isSmall
+                            title={t('coaching.sharing.shareWeek')}
+                            isLoading={shareMutation.isPending}
+                            onPress={() => shareMutation.mutate(connection.id)}
+                        />
+                    )}
+                    <Button title={t('common.actions.done')} onPress={onClose} />
+                </>
+            }
         >
             <View style={[styles.content, { minHeight }]}>
                 <AppText variant="detail" color="textMedium">
@@ -92,15 +105,6 @@ const ShareSettingsSheet = ({ connection, isVisible, onClose }) => {
                     ))}
                 </RowGroup>
                 <SharePreview categories={sharedCategories} trainerName={name} />
-                {sharedCategories.length > 0 && (
-                    <Button
-                        variant="secondary"
-                        isSmall
-                        title={t('coaching.sharing.shareWeek')}
-                        isLoading={shareMutation.isPending}
-                        onPress={() => shareMutation.mutate(connection.id)}
-                    />
-                )}
             </View>
         </BottomSheet>
     );

@@ -34,13 +34,20 @@ const TrainerCard = ({ trainer }) => {
         >
             <View style={styles.header}>
                 <PartyAvatar party={trainer} size={52} />
-                <View style={styles.names}>
+                <View style={styles.fill}>
                     <PartyName party={trainer} isVerified numberOfLines={2} />
-                    <AppText variant="detail" color="textMedium" numberOfLines={2}>
-                        {languages}
-                    </AppText>
+                    <View style={styles.details}>
+                        <AppText
+                            variant="detail"
+                            color="textMedium"
+                            numberOfLines={2}
+                            style={styles.fill}
+                        >
+                            {languages}
+                        </AppText>
+                        <RatingSummary trainer={trainer} />
+                    </View>
                 </View>
-                <RatingSummary trainer={trainer} />
             </View>
             <View style={styles.footer}>
                 <SpecialtyBadges specialties={trainer.specialties} />
@@ -60,8 +67,9 @@ const TrainerCard = ({ trainer }) => {
 
 const styles = StyleSheet.create({
     card: { gap: sizes.gap, marginBottom: sizes.gap },
-    header: { flexDirection: 'row', alignItems: 'flex-start', gap: sizes.gap },
-    names: { flex: 1, alignSelf: 'center' },
+    header: { flexDirection: 'row', alignItems: 'center', gap: sizes.gap },
+    fill: { flex: 1 },
+    details: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     footer: {
         flexDirection: 'row',
         flexWrap: 'wrap',

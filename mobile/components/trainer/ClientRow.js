@@ -47,6 +47,7 @@ const ClientRow = ({
                         />
                     )
                 }
+                hasChevron={!flag}
                 onPress={() =>
                     navigation.navigate('Client', {
                         connectionId: connection.id,

@@ -1,13 +1,9 @@
-const pickFile = (accept) =>
-    new Promise((resolve) => {
-        const input = Object.assign(document.createElement('input'), { type: 'file', accept });
-        input.addEventListener('cancel', () => resolve(null));
-        input.addEventListener('change', () => {
-            const [file] = input.files;
-            resolve({ file, uri: URL.createObjectURL(file), byteCount: file.size });
-        });
-        input.click();
-    });
+import { pickBrowserFile } from './browserFiles';
+
+const pickFile = async (accept) => {
+    const file = await pickBrowserFile(accept);
+    return file && { file, uri: URL.createObjectURL(file), byteCount: file.size };
+};
 
 export const browserMediaPicker = {
     pickPhoto: () => pickFile('image/jpeg,image/png,image/webp'),

@@ -1,8 +1,7 @@
-import { CachesDirectoryPath, copyFile, pickFile, stat } from '@dr.pogodin/react-native-fs';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { v4 as createUuid } from 'uuid';
 
 import { AppError } from '../utils/errors';
+import { files } from './files';
 
 /**
  * @typedef {object} PickedFile
@@ -36,16 +35,13 @@ export const mediaPicker = {
     },
 
     pickCertificate: async () => {
-        const [source] = await pickFile({ mimeTypes: CERTIFICATE_MIME_TYPES });
-        if (!source) {
+        const copy = await files.pickFile(CERTIFICATE_MIME_TYPES);
+        if (!copy) {
             return null;
         }
-        // On iOS, `source` is a bookmark that only react-native-fs can read.
-        const path = `${CachesDirectoryPath}/certificate-${createUuid()}`;
-        await copyFile(source, path);
-        const uri = `file://${path}`;
+        const uri = `file://${copy.path}`;
         // The picker reports no type, and the server detects it from the content.
         const file = { uri, type: 'application/octet-stream', name: 'certificate' };
-        return { file, uri, byteCount: (await stat(path)).size };
+        return { file, uri, byteCount: copy.byteCount };
     },
 };

@@ -56,7 +56,7 @@ test('a toggle turned off offline shows as off and is sent on reconnect', async 
     await pressControl('Sleep', 'switch');
 
     expect(screen.getByRole('switch', { name: 'Sleep' })).not.toBeChecked();
-    expect(screen.getByText("Deleted once you're back online")).toBeOnTheScreen();
+    expect(screen.getByText('Will be deleted when online')).toBeOnTheScreen();
     await setDeviceState(adapters, { isOnline: true });
     await waitFor(() => expect(connection.sharing.sleep).toBe(false));
 });
