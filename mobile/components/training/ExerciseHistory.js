@@ -22,6 +22,7 @@ import ListRow from '../ListRow';
 import RowGroup from '../RowGroup';
 
 const LISTED_LOG_COUNT = 8;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** One point per date, oldest first, for that date's best set. */
 const listPoints = (logs, field, units) =>
@@ -94,7 +95,7 @@ const ExerciseHistory = ({ exerciseId }) => {
                             log.isLighter && t('training.lighter'),
                         )}
                         subtitle={listLogSets(log)
-                            .map((set) => formatSet(set, units))
+                            .map((set) => formatSet(set, units).replaceAll(' ', NO_BREAK_SPACE))
                             .join(', ')}
                     />
                 ))}

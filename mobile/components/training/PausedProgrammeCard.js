@@ -11,10 +11,7 @@ import ActivateProgrammeButton from './ActivateProgrammeButton';
 const PausedProgrammeCard = ({ enrollment, onOpen }) => {
     const { t } = useTranslation();
     const { programme, currentDay } = enrollment;
-    const week = t('training.weekOf', {
-        number: getWeekNumber(currentDay),
-        total: programme.weeks,
-    });
+    const week = t('training.week', { number: getWeekNumber(currentDay) });
 
     return (
         <Card style={styles.card}>

@@ -47,6 +47,7 @@ const ProgrammeOverview = ({ programme, enrollment }) => {
                         {
                             label: t('training.stats.daysPerWeek'),
                             value: countWeeklyWorkouts(programme),
+                            unit: '×',
                         },
                         {
                             label: t('training.stats.average'),

@@ -31,10 +31,11 @@ const SessionHeader = () => {
     const openSetCount = useDraftValue(
         (draft) => listSets(draft).length - countDoneSets(listSets(draft)),
     );
-    const { control, handleSubmit, getValues, reset } = useForm({
+    const { control, formState, handleSubmit, reset } = useForm({
         mode: 'onChange',
         defaultValues: { rpe: null, duration: '' },
     });
+    const hasEdits = Object.keys(formState.dirtyFields).length > 0;
     const { mutate, isPending } = useTrainingMutation(finishWorkout, {
         onSuccess: (result) => navigation.replace('WorkoutSummary', result),
     });
@@ -42,7 +43,7 @@ const SessionHeader = () => {
     const openFinishSheet = () => {
         if (checkDraft()) {
             const durationMin = suggestDurationMin(editor.store.getState().draft, clock.getTime());
-            reset({ rpe: getValues('rpe'), duration: String(durationMin) });
+            reset({ rpe: null, duration: String(durationMin) }, { keepDirtyValues: hasEdits });
             sheet.open();
         }
     };

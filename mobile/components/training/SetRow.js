@@ -132,12 +132,12 @@ const SetRow = ({ entry, setId, number, units }) => {
     );
 };
 
-const createStyles = ({ colors }) =>
+const createStyles = ({ colors, fills }) =>
     StyleSheet.create({
         set: { paddingVertical: 3 },
-        doneSet: { backgroundColor: getTint(colors.positive) },
+        doneSet: { backgroundColor: getTint(fills.positive) },
         button: { borderRadius: 11, backgroundColor: colors.surfaceVariant },
-        doneButton: { backgroundColor: colors.positive },
+        doneButton: { backgroundColor: fills.positive },
         errors: { gap: 2, paddingHorizontal: 14, paddingVertical: 4 },
     });
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Card from '../../components/Card';
 import StatRow from '../../components/StatRow';
@@ -21,7 +22,7 @@ const ProgrammeCompleteScreen = ({ navigation, route }) => {
             }}
         >
             {summary && (
-                <Card>
+                <Card style={styles.stats}>
                     <StatRow
                         stats={[
                             {
@@ -44,5 +45,9 @@ const ProgrammeCompleteScreen = ({ navigation, route }) => {
         </StatusScreen>
     );
 };
+
+const styles = StyleSheet.create({
+    stats: { paddingHorizontal: 4 },
+});
 
 export default ProgrammeCompleteScreen;

@@ -134,7 +134,7 @@ describe('with a full disk', () => {
         expect(context.adapters.crashReporter.errors.splice(0)).toHaveLength(1);
     });
 
-    test('a failed Finish is shown and can be repeated', async () => {
+    test('a failed Finish is shown, and keeps the effort for the next attempt', async () => {
         const context = await openSession();
         await completeSet(1);
         const freeDisk = fillDisk(context);
@@ -143,7 +143,8 @@ describe('with a full disk', () => {
         expect(await screen.findByText(/That couldn't be saved/)).toBeOnTheScreen();
 
         freeDisk();
-        await submitWorkout();
+        await pressControl('Finish');
+        await pressControl('Save workout');
         expect(await screen.findByText('Workout saved')).toBeOnTheScreen();
         expect(context.adapters.crashReporter.errors.splice(0)).toHaveLength(1);
     });
