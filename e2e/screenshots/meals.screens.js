@@ -108,3 +108,32 @@ test('Eat with allergies and without a connection', async ({ app }) => {
     await expect(app.getText('No safe recipe')).toBeVisible();
     await captureEnd(app, 'meals/template');
 });
+
+test('Eat without safe recipes or a profile', async ({ app }) => {
+    const allergies = [
+        'soy',
+        'gluten',
+        'nuts',
+        'fruit',
+        'olives',
+        'seeds',
+        'beans',
+        'lentils',
+        'chickpeas',
+        'peas',
+        'corn',
+        'rice',
+    ];
+    await app.signIn({ isPremium: true, profile: { ...PROFILE, allergies } });
+    await app.openTab('Eat');
+    await app.pressControl('Create my plan');
+    await expect(app.getText('Not enough safe recipes')).toBeVisible();
+    await captureScreen(app, 'meals/no-safe-recipes');
+    await app.pressControl('Not now');
+
+    await app.callService('src/services/deletion.js', 'deleteLocalData');
+    await app.openTab('Eat');
+    await captureScreen(app, 'meals/no-profile');
+    await app.pressControl('Set up profile');
+    await expect(app.getControl('Birth year', 'textbox')).toBeVisible();
+});
