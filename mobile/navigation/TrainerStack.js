@@ -4,6 +4,7 @@ import ClientScreen from '../screens/trainer/ClientScreen';
 import TrainerProfileEditScreen from '../screens/trainer/TrainerProfileEditScreen';
 import { useTrainerProfile } from '../src/hooks/useTrainerProfile';
 import { CHAT_ROUTES } from './routes/chatRoutes';
+import { PROGRAMME_ROUTES } from './routes/programmeRoutes';
 import { SETTINGS_ROUTES } from './routes/settingsRoutes';
 import { STACK_OPTIONS, Stack, renderRoutes } from './stack';
 import TrainerTabs from './TrainerTabs';
@@ -13,6 +14,7 @@ const ROUTES = [
     { name: 'Client', component: ClientScreen },
     { name: 'TrainerProfileEdit', component: TrainerProfileEditScreen },
     ...CHAT_ROUTES,
+    ...PROGRAMME_ROUTES,
     ...SETTINGS_ROUTES,
 ];
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { MAX_BODY_LENGTH } from '../../src/domain/messages';
+import { useAppContext } from '../../src/hooks/useAppContext';
 import { useDraft } from '../../src/hooks/useDraft';
 import { useServiceMutation } from '../../src/hooks/useService';
 import { queueMessage } from '../../src/services/chat/outbox';
@@ -11,6 +12,7 @@ import { countCodePoints, normalizeText } from '../../src/utils/text';
 import AppText from '../AppText';
 import FieldError from '../FieldError';
 import IconButton from '../IconButton';
+import SendProgrammeButton from '../programmes/SendProgrammeButton';
 
 const COUNTER_THRESHOLD = 200;
 
@@ -32,6 +34,7 @@ const LengthCounter = ({ remainingCount }) => {
 
 const Composer = ({ connection, onQueued }) => {
     const { t } = useTranslation();
+    const { role } = useAppContext();
     const { colors, isDark } = useTheme();
     const styles = useThemedStyles(createStyles);
     const { draft, changeDraft, flushDraft } = useDraft(connection);
@@ -51,6 +54,7 @@ const Composer = ({ connection, onQueued }) => {
         <>
             <LengthCounter remainingCount={MAX_BODY_LENGTH - bodyLength} />
             <View style={styles.row}>
+                {role === 'trainer' && <SendProgrammeButton connection={connection} />}
                 <TextInput
                     aria-label={t('chat.composer.label')}
                     placeholder={t('chat.composer.label')}

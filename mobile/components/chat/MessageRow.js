@@ -6,6 +6,7 @@ import { formatTime } from '../../src/utils/format';
 import { formatMessageDate } from '../../src/utils/messageText';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import ProgrammeCard from '../programmes/ProgrammeCard';
 import CheckInCard from '../review/CheckInCard';
 import Touchable from '../Touchable';
 import TextBubble from './TextBubble';
@@ -14,7 +15,7 @@ import TextBubble from './TextBubble';
 const CONTENT_BY_KIND = {
     text: TextBubble,
     check_in: CheckInCard,
-    programme: TextBubble,
+    programme: ProgrammeCard,
 };
 
 const MessageFooter = ({ message, senderName, onUnsentPress }) => {

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '../../src/theme';
 import { LIGHT_COLORS } from '../../src/theme/colors';
-import { formatMessageText } from '../../src/utils/messageText';
 import AppText from '../AppText';
 
 const TextBubble = ({ message }) => {
@@ -11,7 +10,7 @@ const TextBubble = ({ message }) => {
     return (
         <View style={[styles.bubble, message.isOwn ? styles.own : styles.received]}>
             <AppText selectable style={message.isOwn && styles.ownText}>
-                {formatMessageText(message)}
+                {message.body}
             </AppText>
         </View>
     );

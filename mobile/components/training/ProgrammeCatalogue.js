@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { listProgrammes } from '../../src/content/programmes';
 import { GOALS } from '../../src/domain/profile';
+import { useAppContext } from '../../src/hooks/useAppContext';
 import { DARK_COLORS } from '../../src/theme/colors';
 import { GOAL_GRADIENTS } from '../../src/theme/goalGradients';
 import { joinDetails } from '../../src/utils/trainingText';
@@ -16,18 +17,24 @@ import ChipScroller from './ChipScroller';
 
 const ProgrammeTile = ({ programme, onPress }) => {
     const { t } = useTranslation();
+    const { role } = useAppContext();
     const { title, goal, icon, weeks, setting, premium } = programme;
-    const tier = t(premium ? 'training.catalogue.premium' : 'training.catalogue.free');
+    const tier =
+        role === 'member' && t(premium ? 'training.catalogue.premium' : 'training.catalogue.free');
     const details = joinDetails(
         t('training.weeks', { count: weeks }),
         t(`training.settings.${setting}`),
     );
 
     return (
-        <Card aria-label={`${title}, ${details}, ${tier}`} onPress={onPress} style={styles.tile}>
+        <Card
+            aria-label={[title, details, tier].filter(Boolean).join(', ')}
+            onPress={onPress}
+            style={styles.tile}
+        >
             <HeroCard gradient={GOAL_GRADIENTS[goal]} style={styles.cover}>
                 <Icon name={icon} size={46} />
-                <Badge text={tier} style={styles.badge} />
+                {tier && <Badge text={tier} style={styles.badge} />}
             </HeroCard>
             <View style={styles.texts}>
                 <AppText variant="row">{title}</AppText>

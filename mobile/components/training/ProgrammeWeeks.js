@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { getDayStatus } from '../../src/domain/training/enrollment';
 import {
-    DAYS_PER_WEEK,
     estimateMinutes,
+    getDayNumber,
     getWeekNumber,
     isLighterWeek,
     listWeekDays,
@@ -30,7 +30,7 @@ const ProgrammeDay = ({ day, status, onExercisePress }) => {
                 <View style={styles.titles}>
                     <CardLabel>
                         {joinDetails(
-                            t('training.day', { number: (day.dayIndex % DAYS_PER_WEEK) + 1 }),
+                            t('training.day', { number: getDayNumber(day.dayIndex) }),
                             t('training.minutes', { value: estimateMinutes(day) }),
                         )}
                     </CardLabel>

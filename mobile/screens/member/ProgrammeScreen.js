@@ -9,6 +9,7 @@ import ExerciseSheet from '../../components/training/ExerciseSheet';
 import ProgrammeMenu from '../../components/training/ProgrammeMenu';
 import ProgrammeOverview from '../../components/training/ProgrammeOverview';
 import ProgrammeWeeks from '../../components/training/ProgrammeWeeks';
+import { findOpenEnrollment } from '../../src/domain/training/enrollment';
 import { useSheet } from '../../src/hooks/useSheet';
 import { useExerciseSheet, useTrainingOverview } from '../../src/hooks/useTraining';
 
@@ -19,11 +20,7 @@ const ProgrammeScreen = ({ route }) => {
     const exerciseSheet = useExerciseSheet();
     const overviewQuery = useTrainingOverview();
     const overview = overviewQuery.data;
-    const enrollment =
-        overview &&
-        [overview.enrollment, ...overview.pausedEnrollments].find(
-            (candidate) => candidate?.programmeId === route.params.programme.id,
-        );
+    const enrollment = overview && findOpenEnrollment(overview, route.params.programme.id);
     const programme = enrollment?.programme ?? route.params.programme;
 
     const header = (

@@ -13,6 +13,7 @@ import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SegmentedControl from '../../components/SegmentedControl';
 import EntryList from '../../components/training/EntryList';
+import SaveFailureBanner from '../../components/training/SaveFailureBanner';
 import SessionHeader from '../../components/training/SessionHeader';
 import SessionStats from '../../components/training/SessionStats';
 import TimerBar from '../../components/training/TimerBar';
@@ -35,21 +36,6 @@ import {
     saveWorkout,
 } from '../../src/services/training/workoutSession';
 import { formatWeightUnit } from '../../src/utils/trainingText';
-
-const SaveFailureBanner = () => {
-    const { t } = useTranslation();
-    const { mutate } = useTrainingMutation(saveWorkout);
-
-    return (
-        <Banner
-            icon="alert-circle-outline"
-            color="danger"
-            title={t('training.session.saveFailed.title')}
-            text={t('training.session.saveFailed.text')}
-            action={{ title: t('common.actions.retry'), onPress: () => mutate() }}
-        />
-    );
-};
 
 const SessionOptions = ({ onDiscarded }) => {
     const { t } = useTranslation();
@@ -91,6 +77,7 @@ const OpenSession = ({ navigation }) => {
     const [timer, loadMode] = useDraftValue((draft) => [draft.timer, draft.loadMode]);
     const hasSaveFailed = useStore(useWorkoutEditor().store, (state) => state.hasSaveFailed);
     const { mutate: requestPermission } = useTrainingMutation(requestNoticePermission);
+    const { mutate: retrySave } = useTrainingMutation(saveWorkout);
 
     useEffect(() => {
         requestPermission();
@@ -98,7 +85,7 @@ const OpenSession = ({ navigation }) => {
 
     const footer = (hasSaveFailed || timer) && (
         <>
-            {hasSaveFailed && <SaveFailureBanner />}
+            {hasSaveFailed && <SaveFailureBanner onRetry={retrySave} />}
             {timer && <TimerBar timer={timer} />}
         </>
     );

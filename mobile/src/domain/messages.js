@@ -18,6 +18,9 @@ export const MAX_PAYLOAD_BYTES = 64 * 1024;
 
 const MAX_GROUP_INTERVAL_MS = 2 * MINUTE_MS;
 
+export const countPayloadBytes = (payload) =>
+    new TextEncoder().encode(JSON.stringify(payload)).length;
+
 export const describeOutboxMessage = (message) => ({
     ...message,
     timestamp: message.queuedAt,

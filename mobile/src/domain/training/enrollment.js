@@ -110,6 +110,10 @@ export const rescheduleCurrentDay = (enrollment, today, dueOn) => {
     return { ...enrollment, updatedOn: today, dueOn };
 };
 
+/** Searches the active and the paused enrollments of a training overview. */
+export const findOpenEnrollment = ({ enrollment, pausedEnrollments }, programmeId) =>
+    [enrollment, ...pausedEnrollments].find((candidate) => candidate?.programmeId === programmeId);
+
 export const getCurrentWorkout = ({ programme, currentDay }) => findDay(programme, currentDay);
 
 /** @returns {'rest' | 'done' | 'skipped' | 'next' | 'upcoming'} */

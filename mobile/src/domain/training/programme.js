@@ -16,6 +16,9 @@ const ESTIMATE_STEP_MINUTES = 5;
 /** The first week is 1. */
 export const getWeekNumber = (dayIndex) => Math.floor(dayIndex / DAYS_PER_WEEK) + 1;
 
+/** The first day of each week is 1. */
+export const getDayNumber = (dayIndex) => (dayIndex % DAYS_PER_WEEK) + 1;
+
 /** A payload may list its days in any order. */
 export const sortDays = (days) =>
     [...days].sort((first, second) => first.dayIndex - second.dayIndex);

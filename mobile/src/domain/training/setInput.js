@@ -65,14 +65,19 @@ export const getWeightText = (set, units) =>
         ? String(fromKilograms(getWeightKg(set), units))
         : set.weightText;
 
-/** `set` must be valid. */
-export const parseSet = (set) => {
-    const amount = parseDecimal(set.amountText);
-    const isTimed = set.amountUnit !== 'reps';
+/** The one of `reps` and `seconds` that `amountUnit` does not measure is null. */
+export const parseAmount = ({ amountText, amountUnit }) => {
+    const amount = parseDecimal(amountText);
+    const isTimed = amountUnit !== 'reps';
     return {
-        id: set.id,
         reps: isTimed ? null : amount,
-        seconds: isTimed ? Math.round(amount * (set.amountUnit === 'minutes' ? 60 : 1)) : null,
-        weightKg: getWeightKg(set) || null,
+        seconds: isTimed ? Math.round(amount * (amountUnit === 'minutes' ? 60 : 1)) : null,
     };
 };
+
+/** `set` must be valid. */
+export const parseSet = (set) => ({
+    id: set.id,
+    ...parseAmount(set),
+    weightKg: getWeightKg(set) || null,
+});

@@ -12,7 +12,7 @@ import {
     updateOutboxFailure,
 } from '../../database/messages';
 import { runTransaction } from '../../database/sql';
-import { MAX_BODY_LENGTH, MAX_PAYLOAD_BYTES } from '../../domain/messages';
+import { MAX_BODY_LENGTH, MAX_PAYLOAD_BYTES, countPayloadBytes } from '../../domain/messages';
 import { AppError } from '../../utils/errors';
 import { countCodePoints, normalizeText } from '../../utils/text';
 import { refreshEntitlement } from '../premium/entitlement';
@@ -81,7 +81,7 @@ const validateSize = ({ body, payload }) => {
     if (countCodePoints(body) > MAX_BODY_LENGTH) {
         throw new AppError('body_too_large', `body exceeds ${MAX_BODY_LENGTH} code points`);
     }
-    if (new TextEncoder().encode(JSON.stringify(payload)).length > MAX_PAYLOAD_BYTES) {
+    if (countPayloadBytes(payload) > MAX_PAYLOAD_BYTES) {
         throw new AppError('body_too_large', `payload exceeds ${MAX_PAYLOAD_BYTES} bytes`);
     }
 };
