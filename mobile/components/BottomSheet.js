@@ -31,7 +31,16 @@ const SheetToastHost = () => {
  * The content mounts when the sheet opens. iOS presents one modal at a time, so open another
  * sheet, a picker or the share dialog from `onHidden`.
  */
-const BottomSheet = ({ isVisible, onClose, onHidden, title, text, footer, children }) => {
+const BottomSheet = ({
+    isVisible,
+    onClose,
+    onHidden,
+    isFullHeight = false,
+    title,
+    text,
+    footer,
+    children,
+}) => {
     const { t } = useTranslation();
     const styles = useThemedStyles(createStyles);
     const insets = useSafeAreaInsets();
@@ -58,7 +67,11 @@ const BottomSheet = ({ isVisible, onClose, onHidden, title, text, footer, childr
             >
                 <View
                     onAccessibilityEscape={onClose}
-                    style={[styles.sheet, { paddingBottom: insets.bottom }]}
+                    style={[
+                        styles.sheet,
+                        isFullHeight && styles.fullHeight,
+                        { paddingBottom: insets.bottom },
+                    ]}
                 >
                     <View style={styles.handle} />
                     <View style={styles.header}>
@@ -98,6 +111,7 @@ const createStyles = ({ colors, sizes }) =>
             borderTopRightRadius: 24,
             backgroundColor: colors.surface,
         },
+        fullHeight: { flexGrow: 1 },
         handle: {
             alignSelf: 'center',
             width: 38,

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 
 import { BACKFILL_WEEK_COUNT } from '../../src/domain/sharing';
 import { SUMMARY_CATEGORIES } from '../../src/domain/weeklySummary';
@@ -12,7 +11,6 @@ import {
     enableSharing,
     shareCurrentWeek,
 } from '../../src/services/sharing/shareSettings';
-import { sizes } from '../../src/theme/tokens';
 import { CATEGORY_APPEARANCES } from '../../src/utils/coachingText';
 import { getFirstName } from '../../src/utils/format';
 import AppText from '../AppText';
@@ -23,9 +21,6 @@ import OfflineBanner from '../OfflineBanner';
 import RowGroup from '../RowGroup';
 import ToggleRow from '../ToggleRow';
 import SharePreview from './SharePreview';
-
-// The sheet's top margin, header, padding and footer.
-const SHEET_FRAME_HEIGHT = 162;
 
 const CategoryToggle = ({ connection, category, isShared }) => {
     const { t } = useTranslation();
@@ -60,9 +55,6 @@ const ShareSettingsSheet = ({ connection, isVisible, onClose }) => {
     const { t } = useTranslation();
     const showToast = useToast();
     const sharedCategories = useSharedCategories(connection);
-    const { top, bottom } = useSafeAreaInsets();
-    // At full height, a growing preview cannot move another toggle under the member's finger.
-    const minHeight = useSafeAreaFrame().height - top - bottom - SHEET_FRAME_HEIGHT;
     const name = getFirstName(connection.otherParty.displayName);
     const shareMutation = useServiceMutation(shareCurrentWeek, {
         errorNamespace: 'coaching',
@@ -73,6 +65,8 @@ const ShareSettingsSheet = ({ connection, isVisible, onClose }) => {
         <BottomSheet
             isVisible={isVisible}
             onClose={onClose}
+            // A growing preview must not move another toggle under the member's finger.
+            isFullHeight
             title={t('coaching.sharing.title', { name })}
             footer={
                 <>
@@ -89,29 +83,26 @@ const ShareSettingsSheet = ({ connection, isVisible, onClose }) => {
                 </>
             }
         >
-            <View style={[styles.content, { minHeight }]}>
-                <AppText variant="detail" color="textMedium">
-                    {t('coaching.sharing.text', { name, weekCount: BACKFILL_WEEK_COUNT })}
-                </AppText>
-                <OfflineBanner text={t('coaching.sharing.offline')} />
-                <RowGroup isPlain>
-                    {SUMMARY_CATEGORIES.map((category) => (
-                        <CategoryToggle
-                            key={category}
-                            connection={connection}
-                            category={category}
-                            isShared={sharedCategories.includes(category)}
-                        />
-                    ))}
-                </RowGroup>
-                <SharePreview categories={sharedCategories} trainerName={name} />
-            </View>
+            <AppText variant="detail" color="textMedium">
+                {t('coaching.sharing.text', { name, weekCount: BACKFILL_WEEK_COUNT })}
+            </AppText>
+            <OfflineBanner text={t('coaching.sharing.offline')} />
+            <RowGroup isPlain>
+                {SUMMARY_CATEGORIES.map((category) => (
+                    <CategoryToggle
+                        key={category}
+                        connection={connection}
+                        category={category}
+                        isShared={sharedCategories.includes(category)}
+                    />
+                ))}
+            </RowGroup>
+            <SharePreview categories={sharedCategories} trainerName={name} />
         </BottomSheet>
     );
 };
 
 const styles = StyleSheet.create({
-    content: { gap: sizes.gap },
     toggle: { paddingVertical: 9 },
 });
 

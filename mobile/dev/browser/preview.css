@@ -34,6 +34,11 @@ textarea {
     outline: none;
 }
 
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+    field-sizing: content;
+}
+
 #dev-handle {
     position: fixed;
     top: 45%;

@@ -32,6 +32,15 @@ export const createFilledContext = async (options) => {
         ingredientId: 'egg',
         weekGrams: 100,
     });
+    await storeRow(context, 'trainer_programmes', {
+        id: 'programme-1',
+        title: 'Base',
+        goal: 'endurance',
+        weeks: 4,
+        workoutCount: 0,
+        updatedAt: 1,
+        days: '[]',
+    });
     return context;
 };
 

@@ -30,6 +30,7 @@ export const EXPORTED_TABLES = [
     { table: 'planned_meals', pageSize: 100 },
     { table: 'food_entries' },
     { table: 'shopping_ticks' },
+    { table: 'trainer_programmes', pageSize: 5 },
     // A new phone loads messages from the server, and must not send an old queue again.
     { table: 'messages', pageSize: 20, isExportOnly: true },
     { table: 'outbox_messages', pageSize: 20, isExportOnly: true },
