@@ -36,6 +36,7 @@ const buildBundle = ({ entryFile, platform, isDebug }) => {
         '--minify=false',
         `--bundle-output=${bundlePath}`,
         `--sourcemap-output=${bundlePath}.map`,
+        `--assets-dest=${join(OUTPUT_DIRECTORY, `${platform}.assets`)}`,
     ]);
     printFileSize(bundlePath);
     return bundlePath;

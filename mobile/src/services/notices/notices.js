@@ -27,7 +27,7 @@ const enqueueOperation = (context, operation) => {
     return result;
 };
 
-export const isNoticeEnabled = async ({ database }, kind) =>
+const isNoticeEnabled = async ({ database }, kind) =>
     isKindEnabled(await getSettings(database), kind);
 
 const enqueueNotice = (context, notice, deliverNotification) =>
