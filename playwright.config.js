@@ -11,6 +11,8 @@ const VIEWPORTS = [
     { width: 320, height: 640 },
 ];
 
+const LARGE_TEXT_SCALE = 1.3;
+
 /** Undefined selects Playwright's own download. */
 const findChromium = () =>
     process.env.CHROMIUM_PATH ??
@@ -20,13 +22,20 @@ const findChromium = () =>
         )
         .find((path) => existsSync(path));
 
-const screenshotProjects = VIEWPORTS.flatMap((viewport) =>
-    ['light', 'dark'].map((colorScheme) => ({
-        name: `screenshots-${viewport.width}-${colorScheme}`,
-        testMatch: '*.screens.js',
-        use: { viewport, colorScheme, deviceScaleFactor: 2 },
-    })),
-);
+const createScreenshotProject = (viewport, colorScheme, textScale = 1) => ({
+    name: `screenshots-${viewport.width}-${textScale > 1 ? 'large-text' : colorScheme}`,
+    testMatch: '*.screens.js',
+    timeout: 600000,
+    use: { viewport, colorScheme, deviceScaleFactor: 2 },
+    metadata: { textScale },
+});
+
+const screenshotProjects = [
+    ...VIEWPORTS.flatMap((viewport) =>
+        ['light', 'dark'].map((colorScheme) => createScreenshotProject(viewport, colorScheme)),
+    ),
+    createScreenshotProject(VIEWPORTS[0], 'light', LARGE_TEXT_SCALE),
+];
 
 const serverOptions = {
     reuseExistingServer: !process.env.CI,

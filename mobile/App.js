@@ -27,8 +27,8 @@ const ThemedApp = () => {
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
             <ErrorBoundary>
                 <RootNavigator key={contextId} />
+                <ToastHost />
             </ErrorBoundary>
-            <ToastHost />
         </ThemeProvider>
     );
 };

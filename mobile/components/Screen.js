@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme, useThemedStyles } from '../src/theme';
 
+const CONTENT_END_PADDING = 24;
+
 /**
  * The frame of every screen: safe areas, keyboard avoidance, scrolling content and a fixed footer.
  * With `isScrollable={false}` the children, such as a FlashList, fill it without padding.
@@ -23,9 +25,12 @@ const Screen = ({
     const styles = useThemedStyles(createStyles);
     const insets = useSafeAreaInsets();
     const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+    const bottomInset = hasTabBar ? 0 : insets.bottom;
+    // Without a footer, the content scrolls under the home indicator and ends above it.
+    const scrollInset = isScrollable && !footer ? bottomInset : 0;
     const insetStyle = {
         paddingTop: insets.top,
-        paddingBottom: hasTabBar ? 0 : insets.bottom,
+        paddingBottom: bottomInset - scrollInset,
         paddingLeft: insets.left,
         paddingRight: insets.right,
     };
@@ -48,7 +53,10 @@ const Screen = ({
                 {isScrollable ? (
                     <ScrollView
                         ref={scrollRef}
-                        contentContainerStyle={styles.content}
+                        contentContainerStyle={[
+                            styles.content,
+                            { paddingBottom: CONTENT_END_PADDING + scrollInset },
+                        ]}
                         keyboardShouldPersistTaps="handled"
                         showsVerticalScrollIndicator={false}
                         refreshControl={refreshControl}
@@ -73,7 +81,6 @@ const createStyles = ({ colors, sizes }) =>
             gap: sizes.gap,
             paddingHorizontal: sizes.margin,
             paddingTop: 4,
-            paddingBottom: 24,
         },
         footer: {
             gap: 8,

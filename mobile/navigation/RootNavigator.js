@@ -69,7 +69,7 @@ const RootNavigator = () => {
     }
 
     return (
-        <NavigationContainer key={accountContext?.accountId} theme={createNavigationTheme(theme)}>
+        <NavigationContainer theme={createNavigationTheme(theme)}>
             {accountContext ? (
                 <AccountNavigator accountContext={accountContext} />
             ) : (

@@ -14,6 +14,16 @@ const SWITCHES = [
     { name: 'isAppActive', label: 'App in the foreground', isInverted: false },
 ];
 
+const PURCHASE_OUTCOMES = [
+    'active',
+    'cancelled',
+    'pending',
+    'expired',
+    'unavailable',
+    'unavailable-once',
+    'billing-unavailable',
+];
+
 const LatestCode = ({ appContext }) => {
     const [code, setCode] = useState(null);
     useEffect(() => {
@@ -75,6 +85,23 @@ const PanelContent = ({ devTools }) => {
             ))}
             <button onClick={() => runAction(devTools.adapters.backgroundTasks.runTask)}>
                 Run background sync
+            </button>
+            <h2>Store</h2>
+            <label>
+                Next purchase
+                <select
+                    value={device.purchaseOutcome}
+                    onChange={({ target }) =>
+                        devTools.deviceStore.setState({ purchaseOutcome: target.value })
+                    }
+                >
+                    {PURCHASE_OUTCOMES.map((outcome) => (
+                        <option key={outcome}>{outcome}</option>
+                    ))}
+                </select>
+            </label>
+            <button onClick={devTools.adapters.billing.approvePendingPurchases}>
+                Approve pending purchase
             </button>
             <h2>Notices</h2>
             <ShownNotices notifications={devTools.adapters.notifications} />

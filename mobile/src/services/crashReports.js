@@ -1,8 +1,11 @@
 import { AppError } from '../utils/errors';
 
 /** Reports an unexpected error. An AppError is an expected failure and is not reported. */
-export const reportError = ({ adapters }, error) => {
-    if (!(error instanceof AppError)) {
+export const reportError = ({ adapters, contextId, sessionStore }, error) => {
+    // A response that arrives after sign-out finds the database closed, which is no defect.
+    const isContextClosed =
+        contextId && contextId !== sessionStore.getState().accountContext?.contextId;
+    if (!(error instanceof AppError) && !isContextClosed) {
         adapters.crashReporter.recordError(error);
     }
 };

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getPairedRing } from '../../src/database/ring';
+import { countRows } from '../../src/database/tableScan';
 import { addDays } from '../../src/utils/dates';
 import {
     TODAY,
@@ -10,12 +11,7 @@ import {
     signInAccount,
 } from '../support/context';
 import { enterText, pressControl, pullToRefresh, renderApp } from '../support/renderApp';
-import {
-    countRows,
-    createDayBatch,
-    createHeartSamples,
-    createNightBatch,
-} from '../support/ringData';
+import { createDayBatch, createHeartSamples, createNightBatch } from '../support/ringData';
 
 test('1: a height of 90 cm shows an inline error and disables Continue', async () => {
     const { adapters } = await signInAccount(createTestAdapters());

@@ -1,7 +1,8 @@
 import { syncChatInBackground } from '../../src/services/chat/chatTasks';
 import { queueMessage } from '../../src/services/chat/outbox';
 import { markThreadRead } from '../../src/services/chat/readCursors';
-import { createConversation, enableFakeTimers, flushPromises, listStatuses } from '../support/chat';
+import { createConversation, enableFakeTimers, listStatuses } from '../support/chat';
+import { flushPromises } from '../support/timers';
 
 /** No test advances the fake timers, as Android suspends timers during a background sync. */
 const createBackgroundConversation = async (options) => {

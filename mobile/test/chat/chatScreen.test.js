@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { screen } from '@testing-library/react-native';
 
 import { runTransaction } from '../../src/database/sql';
+import { countRows } from '../../src/database/tableScan';
 import { syncChat } from '../../src/services/chat/syncChat';
 import { Refusal } from '../fakes/api/refusal';
 import {
@@ -15,7 +16,6 @@ import {
 } from '../support/chat';
 import { restartApp } from '../support/context';
 import { enterText, pressControl, renderApp, runInAct, setDeviceState } from '../support/renderApp';
-import { countRows } from '../support/ringData';
 
 const openConversation = async (bodies = [], options = {}) => {
     const conversation = await createConversation(options);

@@ -9,12 +9,12 @@ import {
     SEND_ROUTE,
     createConversation,
     enableFakeTimers,
-    flushPromises,
     getCachedConnection,
     listStatuses,
     startLiveChat,
 } from '../support/chat';
 import { listRequests } from '../support/coaching';
+import { flushPromises } from '../support/timers';
 
 const createLiveConversation = async (options) => {
     const conversation = await createConversation(options);

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { runTransaction } from '../../src/database/sql';
+import { countRows } from '../../src/database/tableScan';
 import { refreshConnections } from '../../src/services/chat/connections';
 import { downloadThread, loadThread, receiveMessage } from '../../src/services/chat/messages';
 import { markThreadRead } from '../../src/services/chat/readCursors';
@@ -13,7 +14,6 @@ import {
     listBodies,
 } from '../support/chat';
 import { listRequests } from '../support/coaching';
-import { countRows } from '../support/ringData';
 
 const listCachedBodies = async (context, { id }) =>
     listBodies((await loadThread(context, id, 1000)).messages);

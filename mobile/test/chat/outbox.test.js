@@ -7,12 +7,12 @@ import { Refusal } from '../fakes/api/refusal';
 import {
     SEND_ROUTE,
     createConversation,
-    flushPromises,
     getCachedConnection,
     listBodies,
     listStatuses,
 } from '../support/chat';
 import { restartApp } from '../support/context';
+import { flushPromises } from '../support/timers';
 
 const CHECK_IN = { weekStart: '2027-01-04', energy: 4, soreness: 2 };
 const SQUAT = { exerciseId: 'squat', name: 'Squat', sets: 3, reps: 5, restSec: 90 };

@@ -24,6 +24,7 @@ import {
     storeDailySummaries,
 } from '../support/coaching';
 import { TODAY, createMemberContext, restartApp } from '../support/context';
+import { flushPromises } from '../support/timers';
 
 const PATCH_ROUTE = 'PATCH /connections/{connection_id}';
 const UPLOAD_ROUTE = 'PUT /summaries/{connection_id}/{week_start}';
@@ -70,7 +71,7 @@ describe('uploads', () => {
         const { context, server, sleepToggle } = await createSharingMember({ sharing: {} });
 
         await enableSharing(context, sleepToggle);
-        await new Promise(setImmediate);
+        await flushPromises();
 
         expect(
             listRequests(server, UPLOAD_ROUTE).map(({ params, body }) => [params.week_start, body]),

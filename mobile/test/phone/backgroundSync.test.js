@@ -4,6 +4,7 @@ import { createSimulatedBluetooth } from '../../dev/ring/simulatedBluetooth';
 import { createSimulatedRing } from '../../dev/ring/simulatedRing';
 import { backgroundTasks } from '../../src/adapters/backgroundTasks';
 import { getPairedRing } from '../../src/database/ring';
+import { countRows } from '../../src/database/tableScan';
 import { createColmiTransport } from '../../src/ring/colmi/colmiTransport';
 import { Opcode } from '../../src/ring/colmi/protocol';
 import { getAppContext } from '../../src/services/appContext';
@@ -17,7 +18,7 @@ import {
     createTrainerContext,
     restartApp,
 } from '../support/context';
-import { countRows } from '../support/ringData';
+import { flushPromises } from '../support/timers';
 
 jest.mock('react-native-background-fetch', () => ({
     configure: jest.fn(async () => 2),
@@ -127,7 +128,7 @@ test('the timeout callback ends a sync with a silent ring', async () => {
     const [, onEvent, onTimeout] = BackgroundFetch.configure.mock.lastCall;
 
     const run = onEvent(TASK_ID);
-    await new Promise(setImmediate);
+    await flushPromises();
     expect(BackgroundFetch.finish).not.toHaveBeenCalled();
     await onTimeout(TASK_ID);
 

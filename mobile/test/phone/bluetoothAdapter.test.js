@@ -3,6 +3,7 @@
 import { DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 
 import { RingErrorCode } from '../../src/ring/ringTransport';
+import { flushPromises } from '../support/timers';
 
 const DEVICE = { id: 'C4:7C:8D:6A:4F:1A', name: 'R02_4F1A', localName: null, rssi: null };
 const SERVICE_UUID = '6e40fff0-b5a3-f393-e0a9-e50e24dcca9e';
@@ -36,8 +37,6 @@ const { bluetooth } = require('../../src/adapters/bluetooth');
 
 const createNativeError = (codeName) =>
     new Error(JSON.stringify({ errorCode: BleErrorCode[codeName], deviceID: DEVICE.id }));
-
-const flushPromises = () => new Promise(setImmediate);
 
 const subscribeToValues = async () => {
     const listeners = { onValue: jest.fn(), onError: jest.fn() };

@@ -3,10 +3,9 @@ import { getAppContext } from '../../src/services/appContext';
 import { renewSession, signOut } from '../../src/services/authentication';
 import { restoreSession } from '../../src/services/session';
 import { createMemberContext, restartApp, signInAccount } from '../support/context';
+import { flushPromises } from '../support/timers';
 
 const SAM = { email: 'sam@example.com' };
-
-const flushPromises = () => new Promise(setImmediate);
 
 const launchApp = async (adapters) => {
     const appContext = getAppContext(adapters);

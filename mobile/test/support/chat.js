@@ -5,12 +5,10 @@ import { loadThread } from '../../src/services/chat/messages';
 import { registerCleanup } from './cleanup';
 import { createMemberContext, createTrainerContext } from './context';
 import { enterText, pressControl, renderApp } from './renderApp';
+import { flushPromises } from './timers';
 
 export const SEND_ROUTE = 'POST /connections/{connection_id}/messages';
 export const PAGE_ROUTE = 'GET /connections/{connection_id}/messages';
-
-/** The fakes settle in microtasks, which all run before the next macrotask. */
-export const flushPromises = () => new Promise(setImmediate);
 
 export const enableFakeTimers = () => {
     jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });

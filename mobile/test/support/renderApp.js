@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import App from '../../App';
+import { flushPromises } from './timers';
 
 const WINDOW_METRICS = {
     frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -17,7 +18,7 @@ notifyManager.setScheduler(queueMicrotask);
 export const runInAct = (action) =>
     act(async () => {
         await action();
-        await new Promise(setImmediate);
+        await flushPromises();
     });
 
 export const renderApp = async (adapters) => {

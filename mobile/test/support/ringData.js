@@ -55,5 +55,3 @@ export const createNightBatch = (date, { sleepMinutes = 480, bpm = 55, hrvMs = 5
         sleepRecords: [createSleepRecord(date, [['light', sleepMinutes]])],
     });
 };
-
-export { countRows } from '../../src/database/tableScan';

@@ -1,10 +1,10 @@
 import { createNodeContext } from '../../dev/nodeContext';
+import { countRows } from '../../src/database/tableScan';
 import { Opcode } from '../../src/ring/colmi/protocol';
 import { RingErrorCode } from '../../src/ring/ringTransport';
 import { pairRing } from '../../src/services/ringPairing';
 import { syncRing } from '../../src/services/syncRing';
 import { measureHeartRate } from '../../src/services/tracking/measureHeartRate';
-import { countRows } from '../support/ringData';
 
 const createRingContext = async (options) => {
     const context = await createNodeContext(options);

@@ -5,6 +5,7 @@ import {
     upsertEnrollments,
 } from '../../src/database/enrollments';
 import { runTransaction } from '../../src/database/sql';
+import { countRows } from '../../src/database/tableScan';
 import { createEnrollment } from '../../src/domain/training/enrollment';
 import {
     abandonProgramme,
@@ -16,7 +17,6 @@ import {
 } from '../../src/services/training/enrollments';
 import { countPlannedWorkouts, listTrainingDates } from '../../src/services/training/schedule';
 import { addDays } from '../../src/utils/dates';
-import { countRows } from '../support/ringData';
 import {
     advanceDays,
     createEnrolledContext,

@@ -13,6 +13,7 @@ import {
 import { getWorkoutStore } from '../../src/stores/workoutStore';
 import { DAY_MS, addDays } from '../../src/utils/dates';
 import { TODAY, createMemberContext } from '../support/context';
+import { flushPromises } from '../support/timers';
 
 export const SQUAT = {
     exerciseId: 'back-squat',
@@ -99,7 +100,7 @@ export const saveSquatLog = async (
 };
 
 export const listScheduledNotices = async ({ adapters }, expectedKind) => {
-    await new Promise(setImmediate);
+    await flushPromises();
     return adapters.notifications.listScheduled().filter(({ kind }) => kind === expectedKind);
 };
 

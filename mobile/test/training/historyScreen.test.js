@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { getActiveEnrollment } from '../../src/database/enrollments';
+import { countRows } from '../../src/database/tableScan';
 import { getWorkoutLog } from '../../src/database/workoutLogs';
 import { enterText, pressControl } from '../support/renderApp';
-import { countRows } from '../support/ringData';
 import { createEnrolledContext, saveSquatLog } from './fixtures';
 import { openTrainTab } from './openTrainTab';
 

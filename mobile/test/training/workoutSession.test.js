@@ -1,4 +1,5 @@
 import { getActiveEnrollment } from '../../src/database/enrollments';
+import { countRows } from '../../src/database/tableScan';
 import { getWorkoutDraft } from '../../src/database/workoutDraft';
 import { getWorkoutLog } from '../../src/database/workoutLogs';
 import { suggestDurationMin } from '../../src/domain/training/draft';
@@ -21,7 +22,6 @@ import {
 } from '../../src/services/training/workoutSession';
 import { SECOND_MS } from '../../src/utils/dates';
 import { TODAY } from '../support/context';
-import { countRows } from '../support/ringData';
 import {
     PLANK,
     SQUAT,

@@ -5,8 +5,5 @@ import { reportError } from '../crashReports';
 export const runChatTask = (context, task) =>
     task(context).catch((error) => {
         getChatStore(context).setState({ isRetryDue: true });
-        // A response that arrives after sign-out finds the database closed, which is no defect.
-        if (context.sessionStore.getState().accountContext === context) {
-            reportError(context, error);
-        }
+        reportError(context, error);
     });

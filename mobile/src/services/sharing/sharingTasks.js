@@ -12,12 +12,7 @@ export const REVOCATION_RETRY_MS = 30 * SECOND_MS;
 /** One operation at a time, so that a retried toggle-off never overtakes a later toggle-on. */
 export const enqueueSharingOperation = defineOperationQueue();
 
-/** A response that arrives after sign-out finds the database closed, which is not reported. */
-const createErrorHandler = (context) => (error) => {
-    if (context.sessionStore.getState().accountContext === context) {
-        reportError(context, error);
-    }
-};
+const createErrorHandler = (context) => (error) => reportError(context, error);
 
 const uploadDueSummaries = async (context) => {
     await sendRevocations(context);
