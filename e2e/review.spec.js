@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures.js';
+import { openConnectedApps, sendAndStartProgramme } from './support/programmes.js';
 import { connectAccounts, signInTrainer } from './support/trainers.js';
 
 test('a member reviews two weeks and reads a finding', async ({ app }) => {
@@ -52,4 +53,12 @@ test('a trainer sees the check-in that a member sends', async ({ openApp }) => {
         await expect(app.getText('Mild · 2 of 5')).toBeVisible();
         await expect(app.getText('Squats felt strong.')).toBeVisible();
     }
+});
+
+test('a member starts the programme that a trainer sends', async ({ openApp }) => {
+    const { member, trainer } = await openConnectedApps(openApp);
+
+    await sendAndStartProgramme(trainer, member);
+
+    await expect(member.getText('Your first month')).toBeVisible();
 });

@@ -52,8 +52,9 @@ const COMPARISONS = [
     },
 ];
 
-// The Bonferroni correction.
-const SIGNIFICANCE_LEVEL = FAMILY_ERROR_RATE / COMPARISONS.length;
+/** Bonferroni-corrected, and stricter for few days, where the result changes most from day to day. */
+const computeSignificanceLevel = (dayCount, fullDayCount) =>
+    (FAMILY_ERROR_RATE / COMPARISONS.length) * Math.min(1, dayCount / fullDayCount) ** 3;
 
 const indexDays = ({ dailySummaries, workoutLogs }) =>
     new Map(
@@ -106,7 +107,7 @@ const findBestSplit = (exposures, thresholdStep) => {
 };
 
 /** Returns null unless the difference between the groups is significant and large enough. */
-const findEffect = (observations, threshold, { outcomeField, isExposedBelow }) => {
+const findEffect = (observations, threshold, { outcomeField, isExposedBelow, fullDayCount }) => {
     const { decimalCount, minDifference } = OUTCOMES[outcomeField];
     const groupedObservations = observations.map(({ dayNumber, exposure, outcome }) => ({
         dayNumber,
@@ -126,7 +127,7 @@ const findEffect = (observations, threshold, { outcomeField, isExposedBelow }) =
     const result = testGroupDifference(groupedObservations);
 
     // The screen shows the difference of the plain means, so its sign must be the tested one.
-    return result.pValue < SIGNIFICANCE_LEVEL &&
+    return result.pValue < computeSignificanceLevel(observations.length, fullDayCount) &&
         difference * Math.sign(result.difference) >= minDifference
         ? { outcomeField, threshold, exposed, unexposed, difference }
         : null;
