@@ -7,9 +7,6 @@ const scrollToText = (app, text) =>
 
 test('the review, findings and weight with history', async ({ app }) => {
     await app.signIn({ isPremium: true, hasHistory: true });
-    await expect(app.getText(/Synced/)).toBeVisible();
-    await scrollToText(app, 'Weekly review');
-    await captureScreen(app, 'review/today-card');
 
     await app.pressControl(/^Weekly review/);
     await captureScreen(app, 'review/week');
@@ -31,6 +28,14 @@ test('the review, findings and weight with history', async ({ app }) => {
     await app.enterText('Weight', '800');
     await app.pressControl('Save');
     await captureScreen(app, 'review/weight-edit');
+
+    await app.pressControl('Close');
+    await app.pressControl('Back');
+    await expect(app.getText('One suggestion')).toBeVisible();
+    await app.pressControl('Back');
+    await expect(app.getText(/Synced/)).toBeVisible();
+    await scrollToText(app, 'Weekly review');
+    await captureScreen(app, 'review/today-card');
 });
 
 test('a new member, and a check-in for both roles', async ({ app, openApp }) => {
