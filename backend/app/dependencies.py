@@ -7,9 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.config import Settings
 from app.errors import UnauthorizedError, WrongRoleError
-from app.models.account import AccessToken, Account, Role
+from app.models.account import Account, Role
 from app.services.mail import Mailer
-from app.services.tokens import authenticate_token
+from app.services.tokens import TokenClaims, authenticate_token, decode_token
 
 bearer_scheme = HTTPBearer(auto_error=False)
 
@@ -27,9 +27,14 @@ async def get_client_address(request: Request) -> str:
 
 
 async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
-    async with request.app.state.session_factory() as session:
-        yield session
-        await session.commit()
+    """A GET request commits each statement. Any other request is one transaction."""
+    if request.method == "GET":
+        async with request.app.state.read_session_factory() as session:
+            yield session
+    else:
+        async with request.app.state.session_factory() as session:
+            yield session
+            await session.commit()
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]
@@ -39,21 +44,24 @@ ClientAddress = Annotated[str, Depends(get_client_address)]
 DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]
 
 
-async def get_current_token(
-    session: DatabaseSession,
-    settings: AppSettings,
+async def get_token_claims(
+    request: Request,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> AccessToken:
+) -> TokenClaims:
     if credentials is None:
         raise UnauthorizedError("Authorization header has no bearer token")
-    return await authenticate_token(session, settings, encoded_token=credentials.credentials)
+    return decode_token(request.app.state.settings, encoded_token=credentials.credentials)
 
 
-CurrentToken = Annotated[AccessToken, Depends(get_current_token)]
+# The token may have been revoked; only CurrentAccount authenticates a request.
+BearerClaims = Annotated[TokenClaims, Depends(get_token_claims)]
 
 
-async def get_current_account(token: CurrentToken) -> Account:
-    return token.account
+async def get_current_account(session: DatabaseSession, claims: BearerClaims) -> Account:
+    return await authenticate_token(session, claims=claims)
+
+
+CurrentAccount = Annotated[Account, Depends(get_current_account)]
 
 
 def require_role(account: Account, *roles: Role) -> Account:
@@ -62,19 +70,18 @@ def require_role(account: Account, *roles: Role) -> Account:
     return account
 
 
-async def get_registered_account(token: CurrentToken) -> Account:
-    return require_role(token.account, Role.MEMBER, Role.TRAINER)
+async def get_registered_account(account: CurrentAccount) -> Account:
+    return require_role(account, Role.MEMBER, Role.TRAINER)
 
 
-async def get_current_member(token: CurrentToken) -> Account:
-    return require_role(token.account, Role.MEMBER)
+async def get_current_member(account: CurrentAccount) -> Account:
+    return require_role(account, Role.MEMBER)
 
 
-async def get_current_trainer(token: CurrentToken) -> Account:
-    return require_role(token.account, Role.TRAINER)
+async def get_current_trainer(account: CurrentAccount) -> Account:
+    return require_role(account, Role.TRAINER)
 
 
-CurrentAccount = Annotated[Account, Depends(get_current_account)]
 RegisteredAccount = Annotated[Account, Depends(get_registered_account)]
 CurrentMember = Annotated[Account, Depends(get_current_member)]
 CurrentTrainer = Annotated[Account, Depends(get_current_trainer)]

@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from pathlib import Path
@@ -11,7 +12,8 @@ from app.database import DATABASE_TIMEOUT_SECONDS, create_engine, create_session
 from app.error_handlers import register_error_handlers
 from app.jobs import start_scheduler
 from app.middleware import BodyLimitErrorMiddleware, DefaultHeadersMiddleware
-from app.routes import api_router
+from app.routes import register_routes
+from app.services.event_broker import EventBroker
 from app.services.mail import Mailer
 from app.services.stores.factory import create_store_verifiers
 from app.services.stores.verifier import Verifiers
@@ -22,7 +24,10 @@ MAX_BODY_BYTES = 128 * 1024
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     scheduler = start_scheduler(app.state)
+    listener_task = asyncio.create_task(app.state.event_broker.run_listener())
     yield
+    listener_task.cancel()
+    await asyncio.wait([listener_task])
     scheduler.shutdown()
     for verifier in app.state.verifiers.values():
         await verifier.aclose()
@@ -43,7 +48,7 @@ def create_api() -> FastAPI:
     app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(DefaultHeadersMiddleware)
     register_error_handlers(app)
-    app.include_router(api_router)
+    register_routes(app)
     app.mount("/static", StaticFiles(directory=Path(__file__).parent / "static"))
     return app
 
@@ -59,9 +64,14 @@ def create_app(
         str(settings.database_url), statement_timeout_seconds=DATABASE_TIMEOUT_SECONDS
     )
     app.state.session_factory = create_session_factory(app.state.engine)
+    # Under READ COMMITTED, a transaction gives reads nothing for its two extra round trips.
+    app.state.read_session_factory = create_session_factory(
+        app.state.engine.execution_options(isolation_level="AUTOCOMMIT")
+    )
+    app.state.event_broker = EventBroker(app.state.engine)
     return app
 
 
 def create_production_app() -> FastAPI:
-    """Builds the app of one worker. Raises when a required setting is missing."""
+    """Raises when a required setting is missing."""
     return create_app(Settings(), mailer=Mailer(SmtpSettings()), verifiers=create_store_verifiers())

@@ -1,9 +1,11 @@
 """The production entry point: `python -m app.server`."""
 
+import gc
 import logging
 
 import uvicorn
 from alembic import command
+from fastapi import FastAPI
 
 from app.config import DatabaseSettings, ServerSettings
 from app.database import create_alembic_config
@@ -15,6 +17,8 @@ MAX_WEBSOCKET_FRAME_BYTES = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 8
 # On a busy host, Uvicorn's default of 5 s kills each worker before it has imported the app.
 WORKER_TIMEOUT_SECONDS = 60
+# At Python's default of 700, the collector mostly scans requests that are still in progress.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 class QueryStringFilter(logging.Filter):
@@ -38,13 +42,25 @@ LOG_CONFIG = {
 }
 
 
+def tune_garbage_collector() -> None:
+    # Excludes the modules and the app from later collections.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
+
+def create_worker_app() -> FastAPI:
+    app = create_production_app()
+    tune_garbage_collector()
+    return app
+
+
 def run_server() -> None:
     settings = ServerSettings()
     # Validates every setting and credential before the database is changed.
     create_production_app()
     command.upgrade(create_alembic_config(str(DatabaseSettings().database_url)), "head")
     uvicorn.run(
-        "app.main:create_production_app",
+        "app.server:create_worker_app",
         factory=True,
         host=settings.host,
         port=settings.port,

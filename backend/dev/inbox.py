@@ -11,7 +11,7 @@ from aiosmtpd.smtp import SMTP
 
 from app.config import SmtpSettings
 
-HOST = "127.0.0.1"
+LOOPBACK_HOST = "127.0.0.1"
 
 
 class Inbox(MessageHandler):
@@ -39,9 +39,11 @@ class Inbox(MessageHandler):
 async def run_inbox(*, is_verbose: bool = False) -> AsyncIterator[Inbox]:
     inbox = Inbox(is_verbose)
     loop = asyncio.get_running_loop()
-    async with await loop.create_server(lambda: SMTP(inbox, hostname=HOST), HOST, 0) as server:
+    async with await loop.create_server(
+        lambda: SMTP(inbox, hostname=LOOPBACK_HOST), LOOPBACK_HOST, 0
+    ) as server:
         inbox.smtp_settings = SmtpSettings(
-            host=HOST,
+            host=LOOPBACK_HOST,
             port=server.sockets[0].getsockname()[1],
             security="none",
             sender="Ringside <hello@example.com>",

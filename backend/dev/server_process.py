@@ -12,8 +12,8 @@ from tempfile import TemporaryDirectory
 import psutil
 
 from app.config import Settings, SmtpSettings
+from dev.inbox import LOOPBACK_HOST
 
-HOST = "127.0.0.1"
 BACKEND_DIRECTORY = Path(__file__).parents[1]
 STARTUP_TIMEOUT_SECONDS = 120
 UNREACHABLE_RATE_LIMIT = 1_000_000
@@ -27,11 +27,11 @@ class ServerProcess:
 
     @property
     def url(self) -> str:
-        return f"http://{HOST}:{self.port}"
+        return f"http://{LOOPBACK_HOST}:{self.port}"
 
     @property
     def events_url(self) -> str:
-        return f"ws://{HOST}:{self.port}/events"
+        return f"ws://{LOOPBACK_HOST}:{self.port}/events"
 
     def list_workers(self) -> list[psutil.Process]:
         children = psutil.Process(self.process.pid).children()
@@ -46,7 +46,7 @@ class ServerProcess:
 
 
 def find_free_port() -> int:
-    with socket.create_server((HOST, 0)) as listener:
+    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
         return int(listener.getsockname()[1])
 
 

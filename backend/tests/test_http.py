@@ -1,4 +1,8 @@
+import pytest
+from sqlalchemy import delete
+
 from app.main import MAX_BODY_BYTES
+from app.models.account import Account
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -49,3 +53,16 @@ async def test_oversized_chunked_body_is_refused(client):
     response = await client.post("/auth/code", content=generate_chunks(), headers=JSON_HEADERS)
 
     assert response.json()["code"] == "body_too_large"
+
+
+@pytest.mark.parametrize("path", ["/account", "/trainers"])
+async def test_pooled_connection_is_transactional_after_a_read(
+    member_client, session_factory, path
+):
+    await member_client.get(path)
+
+    async with session_factory() as session:
+        await session.execute(delete(Account))
+        await session.rollback()
+
+    assert (await member_client.get("/account")).status_code == 200

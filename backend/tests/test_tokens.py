@@ -1,9 +1,11 @@
 from datetime import UTC, datetime, timedelta
+from unittest.mock import Mock
 
 import jwt
 from sqlalchemy import select, update
 
 from app.models.account import AccessToken, Account
+from app.services import tokens
 
 
 def sign_token_again(client, key, **changed_claims):
@@ -27,6 +29,15 @@ async def test_token_with_another_signing_key_is_unauthorized(member_client):
 async def test_expired_token_is_unauthorized(member_client, settings):
     expired_at = datetime.now(UTC) - timedelta(seconds=1)
     sign_token_again(member_client, settings.secret_key.get_secret_value(), exp=expired_at)
+
+    assert (await member_client.get("/account")).status_code == 401
+
+
+async def test_token_in_use_still_expires(member_client, monkeypatch):
+    await member_client.get("/account")
+    expiry_timestamp = (datetime.now(UTC) + tokens.TOKEN_LIFETIME).timestamp()
+
+    monkeypatch.setattr(tokens, "time", Mock(time=lambda: expiry_timestamp))
 
     assert (await member_client.get("/account")).status_code == 401
 

@@ -1,6 +1,14 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
-from app.dependencies import AppMailer, AppSettings, ClientAddress, CurrentToken, DatabaseSession
+from app.dependencies import (
+    AppMailer,
+    AppSettings,
+    BearerClaims,
+    ClientAddress,
+    CurrentAccount,
+    DatabaseSession,
+    get_current_account,
+)
 from app.schemas.auth import CodeRequest, CodeVerificationRequest, SessionResponse
 from app.services.accounts import get_or_create_account
 from app.services.one_time_codes import SIGN_IN, redeem_code, send_code
@@ -33,10 +41,13 @@ async def verify_code(
 
 
 @router.post("/renew")
-async def renew_session(token: CurrentToken, settings: AppSettings) -> SessionResponse:
-    return SessionResponse(token=renew_token(settings, token=token), account=token.account)
+async def renew_session(
+    account: CurrentAccount, claims: BearerClaims, session: DatabaseSession, settings: AppSettings
+) -> SessionResponse:
+    token = await renew_token(session, settings, claims=claims)
+    return SessionResponse(token=token, account=account)
 
 
-@router.delete("/session", status_code=204)
-async def end_session(token: CurrentToken, session: DatabaseSession) -> None:
-    await revoke_token(session, token=token)
+@router.delete("/session", status_code=204, dependencies=[Depends(get_current_account)])
+async def end_session(claims: BearerClaims, session: DatabaseSession) -> None:
+    await revoke_token(session, claims=claims)

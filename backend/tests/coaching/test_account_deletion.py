@@ -117,15 +117,15 @@ async def test_rating_excludes_a_deleted_member(member, trainer, create_member):
 
 @pytest.mark.parametrize("name", WRITES)
 async def test_write_authenticated_just_before_the_deletion_is_refused(
-    name, parties, connection_id, session_factory, list_stored_data, monkeypatch
+    name, parties, connection_id, session_factory, settings, list_stored_data, monkeypatch
 ):
     user, other = parties
 
-    async def authenticate_and_delete(session, settings, **arguments):
-        token = await authenticate_token(session, settings, **arguments)
+    async def authenticate_and_delete(session, claims):
+        account = await authenticate_token(session, claims=claims)
         async with session_factory() as other_session:
             await delete_account(other_session, settings, email=user.account.email)
-        return token
+        return account
 
     monkeypatch.setattr(dependencies, "authenticate_token", authenticate_and_delete)
 

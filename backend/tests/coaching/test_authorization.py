@@ -6,7 +6,7 @@ from uuid import uuid4
 import pytest
 from fastapi import FastAPI
 
-from app.routes import coaching
+from app.routes.coaching import COACHING_ROUTERS
 from app.services.accounts import get_or_create_account
 from tests.coaching.helpers import PROFILE, SLEEP, WEEK_START, encode_image
 from tests.helpers import get_error
@@ -94,7 +94,8 @@ async def call_route(member, trainer, connection_id):
 
 def test_route_table_is_complete():
     app = FastAPI()
-    app.include_router(coaching.router)
+    for router in COACHING_ROUTERS:
+        app.include_router(router)
     paths = app.openapi()["paths"]
 
     expected_routes = {(method.upper(), path) for path in paths for method in paths[path]}

@@ -6,7 +6,8 @@ from contextlib import closing, suppress
 
 from sqlalchemy import make_url
 
-from dev.server_process import HOST, find_free_port
+from dev.inbox import LOOPBACK_HOST
+from dev.server_process import find_free_port
 
 SSL_REQUEST = struct.pack("!ii", 8, 80877103)
 STARTUP_ERROR = b"SFATAL\0C57P03\0Mthe database system is starting up\0\0"
@@ -17,14 +18,14 @@ class DatabaseProxy:
     def __init__(self, database_url):
         self.target = make_url(database_url)
         self.port = find_free_port()
-        self.url = self.target.set(host=HOST, port=self.port).render_as_string(False)
+        self.url = self.target.set(host=LOOPBACK_HOST, port=self.port).render_as_string(False)
         self.is_forwarding = asyncio.Event()
         self.client_writers = []
         self.server = None
 
     async def forward_connections(self):
         await self.refuse_connections()
-        self.server = await asyncio.start_server(self.forward_connection, HOST, self.port)
+        self.server = await asyncio.start_server(self.forward_connection, LOOPBACK_HOST, self.port)
 
     async def refuse_connections(self):
         if self.server:
@@ -35,7 +36,7 @@ class DatabaseProxy:
 
     async def report_startup(self):
         await self.refuse_connections()
-        self.server = await asyncio.start_server(self.send_startup_error, HOST, self.port)
+        self.server = await asyncio.start_server(self.send_startup_error, LOOPBACK_HOST, self.port)
 
     async def stall_traffic(self):
         self.is_forwarding.clear()

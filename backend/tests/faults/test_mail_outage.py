@@ -4,7 +4,7 @@ from contextlib import closing
 import pytest
 
 from app.services.mail import Mailer
-from dev.server_process import HOST
+from dev.inbox import LOOPBACK_HOST
 from tests.helpers import get_error
 
 BODY = {"email": "sam@example.com"}
@@ -18,7 +18,7 @@ async def failing_mailer(request, inbox):
                 writer.write(b"421 Service not available\r\n")
             await reader.read()
 
-    async with await asyncio.start_server(handle_connection, HOST, 0) as server:
+    async with await asyncio.start_server(handle_connection, LOOPBACK_HOST, 0) as server:
         port = server.sockets[0].getsockname()[1]
         if request.param == "stopped":
             server.close()

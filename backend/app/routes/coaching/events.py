@@ -1,8 +1,7 @@
 """The WebSocket of live events; docs/coaching.md describes the protocol."""
 
 import asyncio
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
+from contextlib import suppress
 from typing import TypeVar
 
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, WebSocketException
@@ -12,25 +11,13 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from app.errors import DatabaseUnavailableError, UnauthorizedError
 from app.schemas.event import AuthenticationFrame, ControlEvent, PingFrame
 from app.services.event_broker import CloseCode, EventBroker, Subscription
-from app.services.tokens import authenticate_token, decode_token
+from app.services.tokens import TokenClaims, authenticate_token, decode_token
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 
 Frame = TypeVar("Frame", AuthenticationFrame, PingFrame)
 
-
-@asynccontextmanager
-async def run_event_broker(app: FastAPI) -> AsyncIterator[None]:
-    app.state.event_broker = EventBroker(app.state.engine)
-    listener_task = asyncio.create_task(app.state.event_broker.run_listener())
-    try:
-        yield
-    finally:
-        listener_task.cancel()
-        await asyncio.wait([listener_task])
-
-
-router = APIRouter(lifespan=run_event_broker)
+router = APIRouter()
 
 
 async def receive_frame(websocket: WebSocket, frame_type: type[Frame]) -> Frame:
@@ -51,10 +38,10 @@ async def receive_token(websocket: WebSocket) -> str:
         raise WebSocketException(CloseCode.AUTHENTICATION_TIMEOUT) from error
 
 
-async def verify_token(app: FastAPI, encoded_token: str) -> None:
+async def verify_token(app: FastAPI, claims: TokenClaims) -> None:
     try:
-        async with app.state.session_factory() as session:
-            await authenticate_token(session, app.state.settings, encoded_token=encoded_token)
+        async with app.state.read_session_factory() as session:
+            await authenticate_token(session, claims=claims)
     except (DatabaseUnavailableError, PoolTimeoutError) as error:
         raise WebSocketException(CloseCode.TRY_AGAIN_LATER) from error
 
@@ -93,7 +80,7 @@ async def stream_events(websocket: WebSocket) -> None:
             claims = decode_token(websocket.app.state.settings, encoded_token=encoded_token)
             # Subscribing first ensures that no revocation falls between the check and the stream.
             with broker.subscribe(claims.account_id, claims.token_id) as subscription:
-                await verify_token(websocket.app, encoded_token)
+                await verify_token(websocket.app, claims)
                 await exchange_frames(websocket, subscription)
         except UnauthorizedError as error:
             raise WebSocketException(CloseCode.UNAUTHORIZED) from error
