@@ -5,7 +5,7 @@ from pathlib import Path
 from typing import Any
 
 from app.schemas.meal_plans import MealResponse
-from app.services.meals.allergies import ALLERGY_TERMS
+from app.services.meals.allergies import ALLERGY_TERMS, STOP_WORDS
 from app.services.meals.catalog import INGREDIENTS, RECIPES
 from app.services.meals.planner import MAIN_MEAL_WEIGHTS, SNACK_THRESHOLDS_KCAL, SNACK_WEIGHTS
 from app.services.meals.types import Goal, Ingredient, Meal, Slot
@@ -89,6 +89,7 @@ def build_meal_content() -> dict[str, Any]:
             term: {"allergens": sorted(exclusion.allergens), "phrases": sorted(exclusion.phrases)}
             for term, exclusion in sorted(ALLERGY_TERMS.items())
         },
+        "stopWords": sorted(STOP_WORDS),
         "templateMeals": [MealResponse.from_meal(meal).model_dump(by_alias=True) for meal in meals],
     }
 

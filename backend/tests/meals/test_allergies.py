@@ -56,6 +56,9 @@ def test_free_text_resolves_to_allergens(entry, expected_allergens):
         ("strawberry", {"strawberries"}),
         ("berries", {"blueberries", "raspberries", "strawberries"}),
         ("zucchini", {"courgette"}),
+        ("egg plant", {"aubergine"}),
+        ("houmous", {"hummus"}),
+        ("sunflower", {"sunflower_butter", "raisins", "sardines"}),
         ("garlic", {"garlic", "hummus", "stock", "curry_powder"}),
         ("chick peas", {"chickpeas", "chickpea_flour", "hummus"}),
         ("corn", {"sweetcorn", "polenta", "popcorn", "corn_tortilla"}),
@@ -87,8 +90,9 @@ def test_similar_name_is_not_excluded(entry, ingredient_id):
     assert ingredient_id in find_safe_ingredient_ids(entry)
 
 
-def test_free_text_matches_titles():
-    titles = [recipe.title for recipe in find_safe_recipes(Diet.ANY, ["Pesto"])]
+@pytest.mark.parametrize("entry", ["Pesto", "kiwi pesto"])
+def test_free_text_matches_titles(entry):
+    titles = [recipe.title for recipe in find_safe_recipes(Diet.ANY, [entry])]
 
     assert "Chicken pasta with basil pesto" not in titles
 
@@ -99,3 +103,11 @@ def test_entries_without_letters_exclude_nothing():
 
 def test_entries_that_exclude_nothing_are_reported():
     assert find_unmatched_allergies(["milk", "brocolli", "молоко"]) == ["brocolli", "молоко"]
+
+
+def test_unknown_words_beside_a_term_are_reported():
+    assert find_unmatched_allergies(["kiwi penuts молоко"]) == ["penuts", "молоко"]
+
+
+def test_stop_words_are_not_reported():
+    assert find_unmatched_allergies(["allergic to cow's milk", "tree nuts", "gluten-free"]) == []

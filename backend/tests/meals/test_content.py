@@ -6,6 +6,7 @@ from app.services.meals.types import Aisle, Allergen, Diet, Slot
 from tests.meals.helpers import RECIPES_BY_ID, is_servable
 
 FOOD_WORDS = {term for term, exclusion in ALLERGY_TERMS.items() if term in exclusion.phrases}
+GENERIC_FOOD_WORDS = set(normalize_text("flour juice milk oil powder").split())
 
 
 def get_words(*texts):
@@ -68,7 +69,7 @@ def test_steps_name_no_unlisted_food():
     unlisted_foods = [
         (recipe.id, word)
         for recipe in RECIPES
-        for word in get_words(*recipe.steps) & FOOD_WORDS
+        for word in get_words(*recipe.steps) & (FOOD_WORDS | GENERIC_FOOD_WORDS)
         if word not in get_words(*(ingredient.name for ingredient in recipe.ingredients))
     ]
 
@@ -85,6 +86,8 @@ def test_steps_name_no_unlisted_food():
         ("bulgur", "gluten"),
         ("hummus", "sesame"),
         ("stock", "celery"),
+        ("stock", "gluten"),
+        ("stock", "soy"),
         ("curry_powder", "mustard"),
         ("mayonnaise", "eggs"),
         ("mayonnaise", "mustard"),

@@ -42,8 +42,8 @@ test('a tag excludes a meal', () => {
     expect(isSafeFor('lupin', createMeal('apple', { allergens: ['lupin'] }))).toBe(false);
 });
 
-test('a title excludes a meal', () => {
-    expect(isSafeFor('Pesto', createMeal('basil', { title: 'Pesto bowl' }))).toBe(false);
+test.each(['Pesto', 'kiwi pesto'])('the entry %j excludes a meal by its title', (entry) => {
+    expect(isSafeFor(entry, createMeal('basil', { title: 'Pesto bowl' }))).toBe(false);
 });
 
 test.each([
@@ -71,6 +71,15 @@ test('entries that match nothing are reported', () => {
 
     expect(findUnmatchedAllergies(entries, mealContent.templateMeals)).toEqual([
         'brocolli',
+        'молоко',
+    ]);
+});
+
+test('unknown words beside a term are reported, and stop words are not', () => {
+    const entries = ['kiwi penuts молоко', "allergic to cow's milk", 'tree nuts', 'gluten-free'];
+
+    expect(findUnmatchedAllergies(entries, mealContent.templateMeals)).toEqual([
+        'penuts',
         'молоко',
     ]);
 });

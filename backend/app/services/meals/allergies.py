@@ -9,6 +9,8 @@ from dataclasses import dataclass, field
 from app.services.meals.catalog import CONTENT_DIRECTORY, INGREDIENTS, RECIPES, read_toml
 from app.services.meals.types import DIET_RANKS, Allergen, Diet, Recipe
 
+VOCABULARY = read_toml(CONTENT_DIRECTORY / "allergy_terms.toml")
+
 
 @dataclass
 class Exclusion:
@@ -30,11 +32,10 @@ def contains_phrase(normalized_text: str, phrase: str) -> bool:
 
 
 def build_allergy_terms() -> dict[str, Exclusion]:
-    vocabulary = read_toml(CONTENT_DIRECTORY / "allergy_terms.toml")
-    generic_words = set(map(normalize_text, vocabulary["generic_words"]))
+    generic_words = set(map(normalize_text, VOCABULARY["generic_words"]))
     terms: defaultdict[str, Exclusion] = defaultdict(Exclusion)
     for allergen in Allergen:
-        for synonym in (allergen, *vocabulary["allergen_synonyms"][allergen]):
+        for synonym in (allergen, *VOCABULARY["allergen_synonyms"][allergen]):
             terms[normalize_text(synonym)].allergens.add(allergen)
     for ingredient in INGREDIENTS.values():
         name = normalize_text(ingredient.name)
@@ -51,17 +52,30 @@ def build_search_text(recipe: Recipe) -> str:
 
 
 ALLERGY_TERMS = build_allergy_terms()
+STOP_WORDS = set(map(normalize_text, VOCABULARY["stop_words"] + VOCABULARY["generic_words"]))
 SEARCH_TEXTS = {recipe: build_search_text(recipe) for recipe in RECIPES}
 
 
+def parse_entry(entry: str) -> tuple[list[str], list[str]]:
+    """Returns the terms and the unknown texts: the other words, or `entry` if it has no term."""
+    normalized_entry = normalize_text(entry)
+    terms = [term for term in ALLERGY_TERMS if contains_phrase(normalized_entry, term)]
+    if not terms:
+        return [], [entry]
+    known_words = STOP_WORDS.union(*map(str.split, terms))
+    return terms, [
+        word for word in entry.split() if set(normalize_text(word).split(" ")) - known_words
+    ]
+
+
 def resolve_allergies(allergies: Iterable[str]) -> Exclusion:
-    """Applies every term that occurs in an entry. An entry without a term is its own phrase."""
+    """Applies every term that occurs in an entry. Each unknown text is its own phrase."""
     exclusion = Exclusion()
-    for text in filter(None, map(normalize_text, allergies)):
-        matches = [match for term, match in ALLERGY_TERMS.items() if contains_phrase(text, term)]
-        for match in matches or [Exclusion(phrases={text})]:
-            exclusion.allergens |= match.allergens
-            exclusion.phrases |= match.phrases
+    for terms, unknown_texts in map(parse_entry, allergies):
+        exclusion.phrases.update(filter(None, map(normalize_text, unknown_texts)))
+        for term in terms:
+            exclusion.allergens |= ALLERGY_TERMS[term].allergens
+            exclusion.phrases |= ALLERGY_TERMS[term].phrases
     return exclusion
 
 
@@ -81,10 +95,14 @@ def find_safe_recipes(diet: Diet, allergies: Iterable[str]) -> list[Recipe]:
 
 
 def find_unmatched_allergies(allergies: Iterable[str]) -> list[str]:
-    """Returns the entries that exclude no recipe: foods that none uses, and misspellings."""
-    exclusions = {entry: resolve_allergies([entry]) for entry in allergies}
+    """Returns the unknown texts that exclude no recipe: foods that none uses, and misspellings."""
+    exclusions = {
+        text: resolve_allergies([text])
+        for _, unknown_texts in map(parse_entry, allergies)
+        for text in unknown_texts
+    }
     return [
-        entry
-        for entry, exclusion in exclusions.items()
+        text
+        for text, exclusion in exclusions.items()
         if not any(is_excluded(recipe, exclusion) for recipe in RECIPES)
     ]

@@ -2,7 +2,7 @@
 import mealContent from '../../content/mealContent.json';
 
 const DIET_RANKS = { vegan: 0, vegetarian: 1, pescatarian: 2, any: 3 };
-const ALLERGY_TERMS = Object.entries(mealContent.allergyTerms);
+const { allergyTerms, stopWords } = mealContent;
 
 /** Reduces `text` to lowercase stems without accents, equal for singular and plural. */
 const normalizeText = (text) =>
@@ -18,22 +18,33 @@ const normalizeText = (text) =>
 const containsPhrase = (normalizedText, phrase) =>
     phrase !== '' && ` ${normalizedText} `.includes(` ${phrase} `);
 
-const findTermExclusions = (normalizedText) =>
-    ALLERGY_TERMS.filter(([term]) => containsPhrase(normalizedText, term)).map(
-        ([, exclusion]) => exclusion,
-    );
-
-/** Every known term in the entry applies. An entry without one is its own phrase. */
-const resolveEntry = (normalizedEntry) => {
-    const exclusions = findTermExclusions(normalizedEntry);
-    return exclusions.length > 0 ? exclusions : [{ allergens: [], phrases: [normalizedEntry] }];
+const findTerms = (text) => {
+    const normalizedText = normalizeText(text);
+    return Object.keys(allergyTerms).filter((term) => containsPhrase(normalizedText, term));
 };
+
+/** Returns the words of `entry` beside its terms and stop words, or `entry` if it has no term. */
+const listUnknownTexts = (entry) => {
+    const terms = findTerms(entry);
+    const knownWords = new Set([...stopWords, ...terms.flatMap((term) => term.split(' '))]);
+    const isUnknown = (word) =>
+        normalizeText(word)
+            .split(' ')
+            .some((stem) => !knownWords.has(stem));
+    return terms.length > 0 ? entry.match(/\S+/g).filter(isUnknown) : [entry];
+};
+
+/** Every term in `entry` applies. Each unknown text is its own phrase. */
+const resolveEntry = (entry) => [
+    ...findTerms(entry).map((term) => allergyTerms[term]),
+    { allergens: [], phrases: listUnknownTexts(entry).map(normalizeText) },
+];
 
 /** An ingredient from a newer server has no bundled labels, so its name supplies the allergens. */
 const getIngredientLabels = ({ id, name }, mealDiet) =>
     mealContent.ingredients[id] ?? {
         diet: mealDiet,
-        allergens: findTermExclusions(normalizeText(name)).flatMap(({ allergens }) => allergens),
+        allergens: findTerms(name).flatMap((term) => allergyTerms[term].allergens),
     };
 
 /**
@@ -41,7 +52,7 @@ const getIngredientLabels = ({ id, name }, mealDiet) =>
  * missing tag is still rejected.
  */
 export const createSafetyCheck = ({ diet, allergies }) => {
-    const exclusions = allergies.map(normalizeText).flatMap(resolveEntry);
+    const exclusions = allergies.flatMap(resolveEntry);
     const allergens = new Set(exclusions.flatMap((exclusion) => exclusion.allergens));
     const phrases = exclusions.flatMap((exclusion) => exclusion.phrases);
 
@@ -62,10 +73,8 @@ export const createSafetyCheck = ({ diet, allergies }) => {
     };
 };
 
-/** Returns the entries that hold no known term and exclude none of `meals`, such as misspellings. */
+/** Returns the unknown texts in `allergies` that exclude none of `meals`, such as misspellings. */
 export const findUnmatchedAllergies = (allergies, meals) =>
-    allergies.filter(
-        (entry) =>
-            findTermExclusions(normalizeText(entry)).length === 0 &&
-            meals.every(createSafetyCheck({ diet: 'any', allergies: [entry] })),
-    );
+    allergies
+        .flatMap(listUnknownTexts)
+        .filter((text) => meals.every(createSafetyCheck({ diet: 'any', allergies: [text] })));
