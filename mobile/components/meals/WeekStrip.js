@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PLAN_DAY_COUNT, getPlanEnd } from '../../src/domain/meals/plan';
+import { addWeeks, getWeekEnd } from '../../src/domain/weeklySummary';
 import { useThemedStyles } from '../../src/theme';
 import { getTint } from '../../src/theme/colors';
-import { addDays, getWeekStart, listDates } from '../../src/utils/dates';
+import { getWeekStart, listDates } from '../../src/utils/dates';
 import { formatDate, formatDateRange } from '../../src/utils/format';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -45,7 +45,7 @@ const WeekStrip = ({ date, today, trainingDates, hasEarlierData, onChange }) => 
     const { t } = useTranslation();
     const styles = useThemedStyles(createStyles);
     const weekStart = getWeekStart(date);
-    const weekEnd = getPlanEnd(weekStart);
+    const weekEnd = getWeekEnd(weekStart);
     const isNextWeek = weekStart > today;
     const label =
         weekEnd < today
@@ -53,7 +53,7 @@ const WeekStrip = ({ date, today, trainingDates, hasEarlierData, onChange }) => 
             : t(isNextWeek ? 'meals.week.next' : 'meals.week.current');
 
     const shiftWeek = (weekCount) => {
-        const newWeekStart = addDays(weekStart, weekCount * PLAN_DAY_COUNT);
+        const newWeekStart = addWeeks(weekStart, weekCount);
         onChange(newWeekStart === getWeekStart(today) ? today : newWeekStart);
     };
 

@@ -1,9 +1,10 @@
 import { replaceUneatenMeals, updateMealEaten, upsertMealPlan } from '../../src/database/mealPlans';
-import { PLAN_DAY_COUNT, getPlanEnd, scheduleMeals } from '../../src/domain/meals/plan';
+import { scheduleMeals } from '../../src/domain/meals/plan';
 import { buildTemplatePlan } from '../../src/domain/meals/template';
+import { addWeeks, getWeekEnd } from '../../src/domain/weeklySummary';
 import { runMealTransaction } from '../../src/services/meals/mealTransaction';
 import { loadPlanInputs } from '../../src/services/meals/planInputs';
-import { addDays, getMinuteOfDay, getToday, getWeekStart } from '../../src/utils/dates';
+import { getMinuteOfDay, getToday, getWeekStart } from '../../src/utils/dates';
 import { createRandom } from '../random';
 
 const EATEN_FRACTION = 0.88;
@@ -26,7 +27,7 @@ export const seedMealHistory = async (context, { isPremium, weekCount = 4 }) => 
 
     await runMealTransaction(context, async (transaction) => {
         for (let weekIndex = 0; weekIndex < weekCount; weekIndex += 1) {
-            const weekStart = addDays(getWeekStart(today), -weekIndex * PLAN_DAY_COUNT);
+            const weekStart = addWeeks(getWeekStart(today), -weekIndex);
             const { days, unmatchedAllergies } = buildTemplatePlan(inputs, weekStart);
             const meals = scheduleMeals(days, weekStart);
             await upsertMealPlan(transaction, {
@@ -35,7 +36,7 @@ export const seedMealHistory = async (context, { isPremium, weekCount = 4 }) => 
                 unmatchedAllergies,
                 source: 'planner',
             });
-            await replaceUneatenMeals(transaction, weekStart, getPlanEnd(weekStart), meals);
+            await replaceUneatenMeals(transaction, weekStart, getWeekEnd(weekStart), meals);
             for (const meal of meals.filter(isEaten)) {
                 await updateMealEaten(transaction, meal, true);
             }

@@ -10,7 +10,7 @@ import WeekStrip from '../../components/meals/WeekStrip';
 import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import TabHeader from '../../components/TabHeader';
-import { getPlanEnd } from '../../src/domain/meals/plan';
+import { getWeekEnd } from '../../src/domain/weeklySummary';
 import { useToday } from '../../src/hooks/useClock';
 import { useMealWeek, usePlanGeneration } from '../../src/hooks/useMeals';
 import { useSheet } from '../../src/hooks/useSheet';
@@ -25,7 +25,7 @@ const EatScreen = ({ navigation, route }) => {
     const weekStart = getWeekStart(date);
     const weekQuery = useMealWeek(weekStart);
     const week = weekQuery.data;
-    const trainingDates = useTrainingDates(weekStart, getPlanEnd(weekStart));
+    const trainingDates = useTrainingDates(weekStart, getWeekEnd(weekStart));
     const { generatePlan, isGenerating, errorSheetProps } = usePlanGeneration(weekStart);
     const newPlanSheet = useSheet();
 

@@ -1,5 +1,5 @@
-import { getPlanEnd } from '../domain/meals/plan';
 import { mapNutrients } from '../domain/nutrition';
+import { getWeekEnd } from '../domain/weeklySummary';
 import { i18n } from '../i18n';
 import { formatDate, formatDateRange, formatNumber } from './format';
 
@@ -52,7 +52,7 @@ export const formatSpokenNutrition = (nutrition) =>
 export const formatInlineSlot = (slot) => i18n.t(`meals.slots.${slot}`).toLowerCase();
 
 export const formatRemainingDates = (weekStart, today) => {
-    const weekEnd = getPlanEnd(weekStart);
+    const weekEnd = getWeekEnd(weekStart);
     return today >= weekEnd
         ? formatDate(weekEnd)
         : formatDateRange(today > weekStart ? today : weekStart, weekEnd);

@@ -1,15 +1,30 @@
 import { screen } from '@testing-library/react-native';
 
 import { loadMealAlternatives, swapMeal } from '../../src/services/meals/mealSwaps';
+import { Refusal } from '../fakes/api/refusal';
 import { pressControl } from '../support/renderApp';
-import { createPlannedContext, getTemplateMeal, loadTodayMeal, openEat } from './mealSupport';
+import {
+    EXHAUSTIVE_ALLERGIES,
+    createPlannedContext,
+    getTemplateMeal,
+    loadTodayMeal,
+    openEat,
+    updateProfile,
+} from './mealSupport';
 
 const OATS = getTemplateMeal('berry-overnight-oats');
+const ALTERNATIVES_ROUTE = 'POST /meal-plans/alternatives';
 
 const createOatsContext = async (options) => {
     const context = await createPlannedContext(options);
     await swapMeal(context, { meal: await loadTodayMeal(context, 'breakfast'), replacement: OATS });
     return context;
+};
+
+const openEatWithoutSafeMeals = async () => {
+    const context = await createPlannedContext();
+    await updateProfile(context, { dietPref: 'vegan', allergies: EXHAUSTIVE_ALLERGIES });
+    await openEat(context);
 };
 
 test('an eaten meal counts against the kcal and macro targets', async () => {
@@ -56,6 +71,37 @@ test('a swap that the server refuses for lack of premium opens the offer', async
     expect(await screen.findByText('Plan your meals with Premium')).toBeOnTheScreen();
 });
 
+test('a swap without a safe alternative shows the empty state', async () => {
+    await openEatWithoutSafeMeals();
+
+    await pressControl('Replace dinner');
+
+    expect(await screen.findByText('No safe alternative')).toBeOnTheScreen();
+});
+
+test('Retry loads the alternatives after a server error', async () => {
+    const context = await createOatsContext();
+    const { refusals } = context.adapters.server;
+    refusals[ALTERNATIVES_ROUTE] = new Refusal(500, 'internal_error');
+    await openEat(context);
+    await pressControl(`Swap ${OATS.title}`);
+    await screen.findByText('Retry');
+    delete refusals[ALTERNATIVES_ROUTE];
+
+    await pressControl('Retry');
+
+    expect(await screen.findAllByLabelText(/^\d+ min, /)).toHaveLength(3);
+});
+
+test('a misspelt allergy that is added after planning is reported', async () => {
+    const context = await createPlannedContext();
+    await updateProfile(context, { allergies: ['penuts'] });
+
+    await openEat(context);
+
+    expect(await screen.findByText('No recipe mentions “penuts”.')).toBeOnTheScreen();
+});
+
 test('after premium expires, a saved meal can still be read and marked eaten', async () => {
     const context = await createOatsContext();
     context.adapters.server.grantPremium(context.accountId, { premium: false });
@@ -92,6 +138,15 @@ test('the shared shopping list holds the unticked items by aisle', async () => {
     const [{ text }] = context.adapters.share.sharedItems;
     expect(text).toMatch(/Rice, pasta and grains\n(• .*\n)*• Rolled oats: \d+ g/);
     expect(text).not.toContain('Blueberries');
+});
+
+test('an empty shopping list has no share button', async () => {
+    await openEatWithoutSafeMeals();
+
+    await pressControl('Shopping list');
+
+    expect(await screen.findByText('Nothing to buy')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Share list')).toBeNull();
 });
 
 test('next week is planned without changing this week', async () => {

@@ -55,6 +55,17 @@ describe('a tick', () => {
     test('lapses when the week needs more than was bought', () => {
         expect(listItems([...meals, createMeal()], ticks)[0].isTicked).toBe(false);
     });
+
+    test('lapses when the replacement of an excluded meal has the same ingredient', () => {
+        const [{ weekGrams }] = listItems([createMeal(), createMeal({ isExcluded: true })]);
+
+        const [item] = listItems(
+            [createMeal(), createMeal()],
+            [{ ingredientId: 'rice', weekGrams }],
+        );
+
+        expect(item.isTicked).toBe(false);
+    });
 });
 
 test.each([

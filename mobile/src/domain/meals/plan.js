@@ -36,8 +36,6 @@ export const isPlanValid = (days, { preferences, targets }) => {
     );
 };
 
-export const getPlanEnd = (weekStart) => addDays(weekStart, PLAN_DAY_COUNT - 1);
-
 /** Flattens `days`, and gives each meal its `date` and its index within its slot. */
 export const scheduleMeals = (days, weekStart) =>
     days.flatMap(({ meals }, dayIndex) =>

@@ -39,7 +39,7 @@ const sumMeasures = (portions) =>
  * when a swap or a new plan raises the week's total of its ingredient.
  */
 export const buildShoppingList = (weekMeals, ticks, firstDate) => {
-    const weekPortions = groupPortionsById(weekMeals);
+    const weekPortions = groupPortionsById(weekMeals.filter((meal) => !meal.isExcluded));
     const tickedGrams = new Map(ticks.map((tick) => [tick.ingredientId, tick.weekGrams]));
     const pendingMeals = weekMeals.filter((meal) => meal.date >= firstDate && isMealPending(meal));
 

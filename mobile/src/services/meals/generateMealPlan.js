@@ -1,7 +1,8 @@
 import { postMealPlan } from '../../api/mealPlans';
 import { replaceUneatenMeals, upsertMealPlan } from '../../database/mealPlans';
-import { buildPlanRequest, getPlanEnd, isPlanValid, scheduleMeals } from '../../domain/meals/plan';
+import { buildPlanRequest, isPlanValid, scheduleMeals } from '../../domain/meals/plan';
 import { buildTemplatePlan } from '../../domain/meals/template';
+import { getWeekEnd } from '../../domain/weeklySummary';
 import { getToday } from '../../utils/dates';
 import { AppError } from '../../utils/errors';
 import { runMealTransaction } from './mealTransaction';
@@ -18,7 +19,7 @@ const storeMealPlan = async (context, { days, ...plan }) => {
     }
     await runMealTransaction(context, async (transaction) => {
         await upsertMealPlan(transaction, plan);
-        await replaceUneatenMeals(transaction, meals[0].date, getPlanEnd(plan.weekStart), meals);
+        await replaceUneatenMeals(transaction, meals[0].date, getWeekEnd(plan.weekStart), meals);
     });
 };
 

@@ -5,7 +5,9 @@ import {
     listPlannedMeals,
     updateMealEaten,
 } from '../../database/mealPlans';
-import { findChangedInput, getPlanEnd, markExcludedMeals } from '../../domain/meals/plan';
+import { findChangedInput, markExcludedMeals } from '../../domain/meals/plan';
+import { findUnmatchedAllergies } from '../../domain/meals/safety';
+import { getWeekEnd } from '../../domain/weeklySummary';
 import { getToday } from '../../utils/dates';
 import { runMealTransaction } from './mealTransaction';
 import { loadPlanInputs } from './planInputs';
@@ -13,7 +15,7 @@ import { loadPlanInputs } from './planInputs';
 /** Checks the saved meals against the current profile on every read. Null without a profile. */
 export const loadMealWeek = async (context, weekStart) => {
     const { adapters, database } = context;
-    const weekEnd = getPlanEnd(weekStart);
+    const weekEnd = getWeekEnd(weekStart);
     const [inputs, plan, meals, foodEntries, firstPlanDate, firstEntryDate] = await Promise.all([
         loadPlanInputs(context),
         getMealPlan(database, weekStart),
@@ -27,15 +29,16 @@ export const loadMealWeek = async (context, weekStart) => {
     }
     const isPast = weekEnd < getToday(adapters.clock);
     const isEarlier = (date) => date !== null && date < weekStart;
+    const changedInput = plan && findChangedInput(plan, inputs);
     return {
         plan,
         meals: markExcludedMeals(meals, inputs.preferences),
         foodEntries,
         targets: isPast && plan ? plan.targets : inputs.targets,
-        changedInput: plan && findChangedInput(plan, inputs),
-        unmatchedAllergies: inputs.preferences.allergies.filter((entry) =>
-            plan?.unmatchedAllergies.includes(entry),
-        ),
+        changedInput,
+        unmatchedAllergies: changedInput
+            ? findUnmatchedAllergies(inputs.preferences.allergies, meals)
+            : plan?.unmatchedAllergies,
         isPast,
         hasEarlierPlan: isEarlier(firstPlanDate),
         hasEarlierData: [firstPlanDate, firstEntryDate].some(isEarlier),
