@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
@@ -27,6 +27,18 @@ const SheetToastHost = () => {
     return <ToastHost isInSheet />;
 };
 
+/** iOS still presents the modal at `onModalHide`, and unmounts its content once it is dismissed. */
+const UnmountListener = ({ onUnmount }) => {
+    const handleUnmount = useEffectEvent(() => onUnmount?.());
+    useEffect(
+        () => () => {
+            handleUnmount();
+        },
+        [],
+    );
+    return null;
+};
+
 /**
  * The content mounts when the sheet opens. iOS presents one modal at a time, so open another
  * sheet, a picker or the share dialog from `onHidden`.
@@ -52,7 +64,6 @@ const BottomSheet = ({
             isVisible={isVisible}
             onBackdropPress={onClose}
             onBackButtonPress={onClose}
-            onModalHide={onHidden}
             animationInTiming={animationMs}
             animationOutTiming={animationMs}
             backdropOpacity={0.55}
@@ -70,6 +81,7 @@ const BottomSheet = ({
                     style={[
                         styles.sheet,
                         isFullHeight && styles.fullHeight,
+                        !isVisible && styles.closing,
                         { paddingBottom: insets.bottom },
                     ]}
                 >
@@ -96,6 +108,7 @@ const BottomSheet = ({
                     {footer && <View style={styles.footer}>{footer}</View>}
                 </View>
                 <SheetToastHost />
+                <UnmountListener onUnmount={onHidden} />
             </KeyboardAvoidingView>
         </Modal>
     );
@@ -112,6 +125,8 @@ const createStyles = ({ colors, sizes }) =>
             backgroundColor: colors.surface,
         },
         fullHeight: { flexGrow: 1 },
+        // The second tap of a double tap must not reach a control.
+        closing: { pointerEvents: 'box-only' },
         handle: {
             alignSelf: 'center',
             width: 38,

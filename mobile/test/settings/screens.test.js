@@ -34,6 +34,15 @@ test('leaving an edited profile asks first', async () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test('discarding an edited profile returns to the stored one', async () => {
+    await editWeight('78');
+    await pressControl('Back');
+
+    await pressControl('Discard');
+
+    expect(await screen.findByText('Lose fat · 80 kg')).toBeOnTheScreen();
+});
+
 test('offline, the profile is saved although the name cannot be', async () => {
     const { database } = await editWeight('78', { device: { isOnline: false } });
     await enterText('Your name', 'Sam Hale');
