@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppContext } from '../../src/hooks/useAppContext';
-import { useSheet } from '../../src/hooks/useSheet';
 import { RingErrorCode } from '../../src/ring/ringTransport';
 import StatusScreen from '../StatusScreen';
 import { BLUETOOTH_PROBLEMS } from './bluetoothProblems';
-import SupportedRingsSheet from './SupportedRingsSheet';
 
 const PROBLEMS = {
     ...BLUETOOTH_PROBLEMS,
@@ -15,10 +13,9 @@ const PROBLEMS = {
     pairing_failed: { icon: 'link-variant-off', color: 'warning' },
 };
 
-const PairingProblem = ({ errorCode, header, onRetry, onSkip }) => {
+const PairingProblem = ({ errorCode, header, onRetry, onSkip, onHelp }) => {
     const { t } = useTranslation();
     const { system } = useAppContext().adapters;
-    const helpSheet = useSheet();
     const name = errorCode in PROBLEMS ? errorCode : 'pairing_failed';
     const { icon, color, openSettings, isPermanent } = PROBLEMS[name];
 
@@ -34,7 +31,7 @@ const PairingProblem = ({ errorCode, header, onRetry, onSkip }) => {
         }
         return [
             { title: t('common.actions.retry'), onPress: onRetry },
-            { title: t('ring.supported.title'), onPress: helpSheet.open },
+            { title: t('ring.supported.title'), onPress: onHelp },
         ];
     };
     const [primaryAction, ...secondaryActions] = listActions();
@@ -48,9 +45,7 @@ const PairingProblem = ({ errorCode, header, onRetry, onSkip }) => {
             text={t(`ring.problems.${name}.text`)}
             primaryAction={primaryAction}
             secondaryActions={secondaryActions}
-        >
-            <SupportedRingsSheet {...helpSheet.props} />
-        </StatusScreen>
+        />
     );
 };
 

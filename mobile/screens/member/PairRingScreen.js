@@ -13,11 +13,15 @@ import ScreenHeader from '../../components/ScreenHeader';
 import { useRingScan } from '../../src/hooks/useRingScan';
 import { useServiceMutation } from '../../src/hooks/useService';
 import { useSheet } from '../../src/hooks/useSheet';
+import { RingErrorCode } from '../../src/ring/ringTransport';
 import { pairRingAndStartSync } from '../../src/services/ringPairing';
 
-const PairRingScreen = ({ navigation }) => {
+/** The scan reports a Bluetooth problem while it lasts. After that, the pairing can be retried. */
+const getPairingErrorCode = ({ code }) =>
+    code === RingErrorCode.UNSUPPORTED ? code : 'pairing_failed';
+
+const PairingSteps = ({ navigation, onHelp }) => {
     const { t } = useTranslation();
-    const helpSheet = useSheet();
     const artworkSize = Math.min(280, useWindowDimensions().height * 0.31);
     const pairing = useServiceMutation(pairRingAndStartSync, { showsErrorToast: false });
     const scan = useRingScan({ isPaused: !pairing.isIdle });
@@ -37,10 +41,11 @@ const PairRingScreen = ({ navigation }) => {
     if (pairing.isError || (pairing.isIdle && scan.errorCode)) {
         return (
             <PairingProblem
-                errorCode={scan.errorCode ?? pairing.error.code}
+                errorCode={scan.errorCode ?? getPairingErrorCode(pairing.error)}
                 header={header}
                 onRetry={retryScan}
                 onSkip={skipPairing}
+                onHelp={onHelp}
             />
         );
     }
@@ -51,11 +56,7 @@ const PairRingScreen = ({ navigation }) => {
             header={header}
             footer={
                 pairing.isIdle && (
-                    <Button
-                        variant="text"
-                        title={t('ring.supported.title')}
-                        onPress={helpSheet.open}
-                    />
+                    <Button variant="text" title={t('ring.supported.title')} onPress={onHelp} />
                 )
             }
         >
@@ -68,8 +69,19 @@ const PairRingScreen = ({ navigation }) => {
                 align="center"
             />
             {pairing.isIdle && <NearbyRingList scan={scan} onSelect={selectRing} />}
-            <SupportedRingsSheet {...helpSheet.props} />
         </Screen>
+    );
+};
+
+/** The sheet is outside the steps, so that it stays open when the scan times out. */
+const PairRingScreen = ({ navigation }) => {
+    const helpSheet = useSheet();
+
+    return (
+        <>
+            <PairingSteps navigation={navigation} onHelp={helpSheet.open} />
+            <SupportedRingsSheet {...helpSheet.props} />
+        </>
     );
 };
 

@@ -54,7 +54,8 @@ export const useRingScan = ({ isPaused }) => {
     }, [context, isScanning]);
 
     const rings = Object.values(ringsById);
-    const hasFoundNothing = isBluetoothOn && remainingSeconds === 0 && rings.length === 0;
+    const hasFoundNothing =
+        isBluetoothOn && !isPaused && remainingSeconds === 0 && rings.length === 0;
     return {
         rings,
         isScanning,

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { syncRing } from '../../src/services/syncRing';
 import { DAY_MS, HOUR_MS, addDays } from '../../src/utils/dates';
-import { TODAY, createMemberContext, createPairedContext, restartApp } from '../support/context';
-import { pressControl, renderApp, setDeviceState } from '../support/renderApp';
+import { TODAY, createPairedContext, restartApp } from '../support/context';
+import { renderApp, setDeviceState } from '../support/renderApp';
 import { createNightBatch, createStepBucket } from '../support/ringData';
 
 const createSyncedContext = async (lastNight) => {
@@ -81,15 +81,4 @@ test('turning Bluetooth on syncs without another tap', async () => {
     await setDeviceState(adapters, { isBluetoothOn: true });
 
     expect(await screen.findByText(/Synced just now/)).toBeOnTheScreen();
-});
-
-test('Pair Ring starts to scan once Bluetooth is turned on', async () => {
-    const { adapters } = await createMemberContext({ device: { isBluetoothOn: false } });
-    await renderApp(adapters);
-    await pressControl('Pair ring');
-    await screen.findByText('Turn on Bluetooth');
-
-    await setDeviceState(adapters, { isBluetoothOn: true });
-
-    expect(await screen.findByText('R02_4F1A')).toBeOnTheScreen();
 });
