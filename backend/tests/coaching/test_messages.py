@@ -121,7 +121,7 @@ async def test_invalid_body_is_refused(member, connection_id, body):
     assert get_error(await member.send_message(connection_id, body)) == (422, "invalid_request")
 
 
-async def test_sending_is_rate_limited_per_account(member, trainer, connection_id, app):
+async def test_sending_is_rate_limited_per_account(member, trainer, connection_id, settings):
     settings.messages_per_account_per_minute = 2
 
     responses = [await user.send_message(connection_id) for user in [member] * 3 + [trainer]]
