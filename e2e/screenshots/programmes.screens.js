@@ -54,6 +54,15 @@ test('Building a programme', async ({ app }) => {
     await app.pressControl('Back');
     await app.pressControl('Send to a client');
     await captureScreen(app, 'programmes/send-no-clients');
+
+    await app.pressControl('Back');
+    await app.page.evaluate(() =>
+        window.devTools.getAccountContext().database.execute('PRAGMA query_only = ON'),
+    );
+    await app.pressControl('Add a week');
+    await expect(app.getControl('Retry')).toBeVisible();
+    await captureScreen(app, 'programmes/builder-save-failed');
+    await app.page.evaluate(() => window.devTools.adapters.crashReporter.errors.pop());
 });
 
 test('Sending and starting a programme', async ({ openApp }) => {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +26,7 @@ const DayCell = ({ dayIndex, day, isInvalid, onPress }) => {
     return (
         <Touchable
             aria-label={`${formatDayPosition(dayIndex)}, ${day?.title ?? t('training.today.restDay')}`}
-            onPress={onPress}
+            onPress={() => onPress(dayIndex)}
             style={styles.target}
         >
             <View style={[styles.cell, styles[status]]}>
@@ -54,4 +55,5 @@ const createStyles = ({ colors }) =>
         invalid: { borderColor: colors.danger, backgroundColor: colors.danger },
     });
 
-export default DayCell;
+// The builder renders up to 84 cells at every keystroke.
+export default memo(DayCell);

@@ -27,9 +27,11 @@ const ProgrammeCard = ({ message: { clientId, body, payload, isOwn }, connection
     const details = formatProgrammeLength(weeks, days.length);
     const enrollment = overview && findOpenEnrollment(overview, id);
 
+    const openPreview = () => navigation.navigate('Programme', { programme });
+
     return (
         <Card style={[styles.card, isOwn ? styles.own : styles.received]}>
-            <HeroCard gradient={GOAL_GRADIENTS[goal]} style={styles.cover}>
+            <HeroCard gradient={GOAL_GRADIENTS[goal]} onPress={openPreview} style={styles.cover}>
                 <Icon name={GOAL_APPEARANCES[goal].icon} size={32} />
                 <View style={styles.titles}>
                     <AppText variant="label">
@@ -52,7 +54,7 @@ const ProgrammeCard = ({ message: { clientId, body, payload, isOwn }, connection
                     variant={isOwn || enrollment ? 'secondary' : 'primary'}
                     title={t('training.catalogue.view')}
                     aria-label={t('programmeBuilder.cardLabel', { title, details })}
-                    onPress={() => navigation.navigate('Programme', { programme })}
+                    onPress={openPreview}
                 />
             </View>
         </Card>

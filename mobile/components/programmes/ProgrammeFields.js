@@ -58,7 +58,6 @@ const ProgrammeFields = ({ draft, titleError, onChange }) => {
                 placeholder={t('programmeBuilder.builder.titlePlaceholder')}
                 hint={t('programmeBuilder.builder.titleHint')}
                 error={titleError}
-                returnKeyType="done"
                 value={draft.title}
                 onChangeText={(title) => onChange({ title })}
             />

@@ -76,7 +76,9 @@ const ProgrammeListScreen = ({ header, onPress, onOptionsPress }) => {
                     <ProgrammeCatalogue onOpen={openBuilder} />
                 </>
             )}
-            {programmesQuery.data?.length > 0 && <Button {...createAction} />}
+            {programmesQuery.data?.length > 0 && (
+                <Button variant={onOptionsPress ? 'primary' : 'secondary'} {...createAction} />
+            )}
         </ListScreen>
     );
 };

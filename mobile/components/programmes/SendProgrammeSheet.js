@@ -24,14 +24,19 @@ const SendProgrammeSheet = ({ draft, connection, ...sheetProps }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { closeThenRun, onHidden } = useCloseThenRun(sheetProps.onClose);
-    const { control, formState, handleSubmit } = useForm({
+    const { control, formState, handleSubmit, reset } = useForm({
         mode: 'onChange',
         defaultValues: { note: '' },
     });
     const [violation] = useMemo(() => listProgrammeViolations(draft), [draft]);
     const { id: connectionId, otherParty } = connection;
-    const { mutate, isPending, isSuccess } = useTrainingMutation(sendProgramme, {
-        onSuccess: () => closeThenRun(() => navigation.popTo('Chat', { connectionId })),
+    const sendMutation = useTrainingMutation(sendProgramme, {
+        onSuccess: () =>
+            closeThenRun(() => {
+                navigation.popTo('Chat', { connectionId });
+                reset();
+                sendMutation.reset();
+            }),
     });
 
     const openBuilder = () => navigation.navigate('ProgrammeBuilder', { programmeId: draft.id });
@@ -46,8 +51,8 @@ const SendProgrammeSheet = ({ draft, connection, ...sheetProps }) => {
             icon="send"
             title={t('programmeBuilder.send.action')}
             // Also while the sheet closes, so that a second tap sends no duplicate.
-            isLoading={isPending || isSuccess}
-            onPress={handleSubmit(({ note }) => mutate({ draft, connectionId, note }))}
+            isLoading={sendMutation.isPending || sendMutation.isSuccess}
+            onPress={handleSubmit(({ note }) => sendMutation.mutate({ draft, connectionId, note }))}
         />
     );
 
@@ -79,7 +84,7 @@ const SendProgrammeSheet = ({ draft, connection, ...sheetProps }) => {
                     </>
                 )}
             </BottomSheet>
-            <UnsavedChangesGuard hasChanges={formState.isDirty && !isSuccess} />
+            <UnsavedChangesGuard hasChanges={formState.isDirty && !sendMutation.isSuccess} />
         </>
     );
 };

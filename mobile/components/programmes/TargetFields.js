@@ -16,7 +16,6 @@ const TargetFields = ({ exercise, violations, onChange }) => {
         onChangeText: (text) => onChange({ [field]: text }),
         isInvalid: violations.some((violation) => violation.field === field),
         inputMode: 'numeric',
-        returnKeyType: 'done',
         selectTextOnFocus: true,
         style: styles.field,
     });

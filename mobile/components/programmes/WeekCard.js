@@ -49,7 +49,7 @@ const WeekCard = ({ draft, number, violations, onDayPress, onOptionsPress }) => 
                         isInvalid={weekViolations.some(
                             (violation) => violation.dayIndex === dayIndex,
                         )}
-                        onPress={() => onDayPress(dayIndex)}
+                        onPress={onDayPress}
                     />
                 ))}
             </View>

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import Card from '../../components/Card';
 import ListScreen from '../../components/coaching/ListScreen';
 import PartyAvatar from '../../components/coaching/PartyAvatar';
 import EmptyState from '../../components/EmptyState';
@@ -29,14 +31,16 @@ const ChooseClientScreen = ({ navigation, route }) => {
         sendSheet.open();
     };
     const renderClient = ({ item: connection }) => (
-        <ListRow
-            leading={<PartyAvatar party={connection.otherParty} />}
-            title={connection.otherParty.displayName}
-            aria-label={t('programmeBuilder.send.chooseClient', {
-                name: connection.otherParty.displayName,
-            })}
-            onPress={() => selectConnection(connection)}
-        />
+        <Card style={styles.client}>
+            <ListRow
+                leading={<PartyAvatar party={connection.otherParty} />}
+                title={connection.otherParty.displayName}
+                aria-label={t('programmeBuilder.send.chooseClient', {
+                    name: connection.otherParty.displayName,
+                })}
+                onPress={() => selectConnection(connection)}
+            />
+        </Card>
     );
 
     return (
@@ -75,5 +79,9 @@ const ChooseClientScreen = ({ navigation, route }) => {
         </>
     );
 };
+
+const styles = StyleSheet.create({
+    client: { marginBottom: 8, paddingVertical: 0 },
+});
 
 export default ChooseClientScreen;

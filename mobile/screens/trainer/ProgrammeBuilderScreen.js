@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import AppText from '../../components/AppText';
@@ -11,6 +11,7 @@ import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SectionHeader from '../../components/SectionHeader';
 import SaveFailureBanner from '../../components/training/SaveFailureBanner';
+import UnsavedChangesGuard from '../../components/UnsavedChangesGuard';
 import { convertDraftToPayload } from '../../src/domain/programmes/programmeDraft';
 import { listProgrammeViolations } from '../../src/domain/programmes/programmeValidation';
 import { useProgrammeEditor } from '../../src/hooks/useProgrammeDrafts';
@@ -39,7 +40,10 @@ const ProgrammeBuilderScreen = ({ navigation, route }) => {
         ? violations[0]
         : programmeViolations.find(({ field }) => !field);
 
-    const openDay = (dayIndex) => navigation.navigate('ProgrammeDay', { programmeId, dayIndex });
+    const openDay = useCallback(
+        (dayIndex) => navigation.navigate('ProgrammeDay', { programmeId, dayIndex }),
+        [navigation, programmeId],
+    );
     const openWeekMenu = (number) => {
         setMenuWeekNumber(number);
         weekSheet.open();
@@ -109,6 +113,7 @@ const ProgrammeBuilderScreen = ({ navigation, route }) => {
                 />
             ))}
             <WeekMenu editor={editor} number={menuWeekNumber} {...weekSheet.props} />
+            <UnsavedChangesGuard hasChanges={editor.hasSaveFailed} />
         </Screen>
     );
 };

@@ -64,7 +64,6 @@ const ProgrammeDayScreen = ({ navigation, route }) => {
                 label={t('training.log.name')}
                 placeholder={t('programmeBuilder.workout.titlePlaceholder')}
                 error={formatViolation(violations.find(({ field }) => field === 'title'))}
-                returnKeyType="done"
                 value={day.title}
                 onChangeText={(title) =>
                     editor.updateDraft((draft) => updateDay(draft, dayIndex, { title }))

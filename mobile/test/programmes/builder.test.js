@@ -134,6 +134,17 @@ describe('typed input', () => {
         expect(context.adapters.crashReporter.errors.splice(0)).toHaveLength(1);
     });
 
+    test('that failed to save is not left without a question', async () => {
+        const { adapters, database } = await renderBuilder();
+        await database.execute('PRAGMA query_only = ON');
+        await enterText('Programme title', 'Summer block');
+
+        await pressControl('Back');
+
+        expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+        expect(adapters.crashReporter.errors.splice(0)).toHaveLength(1);
+    });
+
     test('withdraws an earlier Undo, which would discard it', async () => {
         await renderFirstWorkout();
         await pressControl(/^Plank/);
