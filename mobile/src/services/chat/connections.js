@@ -16,7 +16,7 @@ import { runTransaction } from '../../database/sql';
 import { mergeConnection, sortByLatestActivity } from '../../domain/connections';
 import { requestNoticePermission } from '../notices/notices';
 import { invalidateQueries } from '../queryInvalidation';
-import { defineOperationQueue } from './operationQueue';
+import { defineOperationQueue } from '../operationQueue';
 import { runChatTask } from './runChatTask';
 
 // One request at a time, so that an older response never overwrites a newer one.

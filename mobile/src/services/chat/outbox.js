@@ -19,7 +19,7 @@ import { refreshEntitlement } from '../premium/entitlement';
 import { invalidateQueries } from '../queryInvalidation';
 import { refreshConnections } from './connections';
 import { receiveMessage } from './messages';
-import { defineOperationQueue } from './operationQueue';
+import { defineOperationQueue } from '../operationQueue';
 import { runChatTask } from './runChatTask';
 
 // These say nothing about the message. Null means that no response arrived.

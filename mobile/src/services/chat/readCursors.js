@@ -2,7 +2,7 @@ import { putReadCursor } from '../../api/messages';
 import { advanceOwnReadSeq, confirmOwnReadSeq } from '../../domain/connections';
 import { cancelChatNotice } from './chatNotices';
 import { loadConnections, updateCachedConnection } from './connections';
-import { defineOperationQueue } from './operationQueue';
+import { defineOperationQueue } from '../operationQueue';
 
 const enqueueOperation = defineOperationQueue();
 

@@ -1,7 +1,7 @@
 import { getChatStore } from '../../stores/chatStore';
 import { loadConnections, refreshConnections } from './connections';
 import { downloadThread } from './messages';
-import { defineOperationQueue } from './operationQueue';
+import { defineOperationQueue } from '../operationQueue';
 import { sendQueuedMessages } from './outbox';
 import { uploadReadCursors } from './readCursors';
 import { runChatTask } from './runChatTask';

@@ -2,7 +2,7 @@ import { getRingStore } from '../../stores/ringStore';
 import { SECOND_MS } from '../../utils/dates';
 import { combineSubscriptions, runOnEachResume, subscribeToReconnect } from '../appEvents';
 import { refreshConnections } from '../chat/connections';
-import { defineOperationQueue } from '../chat/operationQueue';
+import { defineOperationQueue } from '../operationQueue';
 import { reportError } from '../crashReports';
 import { sendRevocations } from './revocations';
 import { uploadSummaries } from './summaryUploads';
