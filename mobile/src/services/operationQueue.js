@@ -1,4 +1,4 @@
-import { defineStore } from '../../stores/defineStore';
+import { defineStore } from '../stores/defineStore';
 
 /**
  * Returns `enqueueOperation(context, operation)`, which runs `operation(context)` after the
