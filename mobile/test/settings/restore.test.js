@@ -102,11 +102,21 @@ describe('merging', () => {
     });
 
     test("the phone's profile is preserved", async () => {
-        const context = await createMemberContext({ profile: { allergies: ['peanuts'] } });
+        const context = await createMemberContext({ profile: { heightCm: 171 } });
 
         await restoreFromContent(context, exportText);
 
-        expect((await getProfile(context.database)).allergies).toEqual(['peanuts']);
+        expect((await getProfile(context.database)).heightCm).toBe(171);
+    });
+
+    test("the file's allergies are added to those from onboarding", async () => {
+        const source = await createMemberContext({ profile: { allergies: ['kiwi', 'milk'] } });
+        const context = await createMemberContext({ profile: { allergies: ['peanuts', 'milk'] } });
+
+        await restoreFromContent(context, await exportToText(source));
+
+        const { allergies } = await getProfile(context.database);
+        expect(allergies).toEqual(['peanuts', 'milk', 'kiwi']);
     });
 
     test('an hour keeps its higher step count', async () => {

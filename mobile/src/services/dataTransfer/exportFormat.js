@@ -2,6 +2,7 @@
 // files of every earlier version must still restore.
 
 import { insertHeartSamples } from '../../database/heartSamples';
+import { mergeProfileRows } from '../../database/profile';
 import { mergeSleepRecordRows } from '../../database/sleep';
 import { upsertStepBuckets } from '../../database/stepBuckets';
 
@@ -15,7 +16,7 @@ export const MAX_LINE_BYTES = 4 * 1024 * 1024;
  * decides. Tables with large rows have a small `pageSize`, which bounds a line's length.
  */
 export const EXPORTED_TABLES = [
-    { table: 'profile' },
+    { table: 'profile', mergeRows: mergeProfileRows },
     { table: 'weight_entries' },
     { table: 'settings', pageSize: 100 },
     { table: 'sync_gaps' },
