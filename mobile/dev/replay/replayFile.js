@@ -1,19 +1,21 @@
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 
+const DAILY_LOG_TYPES = ['heartRate', 'hrv', 'steps'];
+
 const REPLY_SCHEMA = {
     type: 'object',
     required: ['logType', 'packets'],
     properties: {
-        logType: { enum: ['heartRate', 'hrv', 'steps', 'sleep'] },
+        logType: { enum: [...DAILY_LOG_TYPES, 'sleep'] },
         daysAgo: { type: 'integer', minimum: 0 },
         packets: {
             type: 'array',
             items: { type: 'string', pattern: '^\\s*([0-9a-fA-F]{2}[\\s:]*)*$' },
         },
     },
-    if: { properties: { logType: { const: 'sleep' } } },
-    else: { required: ['daysAgo'] },
+    if: { required: ['logType'], properties: { logType: { enum: DAILY_LOG_TYPES } } },
+    then: { required: ['daysAgo'] },
 };
 
 const SYNC_SCHEMA = {

@@ -45,6 +45,7 @@ test('upper-case hex with separators is accepted', () => {
 
 test.each([
     ['file/syncs/0/syncedAt', { syncedAt: '2027-01-08T09:00:00' }],
+    ['file/syncs/0/replies/0/logType', { replies: [{ logType: 'Sleep', packets: [] }] }],
     ['file/syncs/0/replies/0/packets/0', { replies: [{ logType: 'sleep', packets: ['bc2'] }] }],
 ])('the error of an invalid file names %s', (expectedPath, changes) => {
     expect(() => parseSync(changes)).toThrow(expectedPath);
