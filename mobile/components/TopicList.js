@@ -5,7 +5,7 @@ import ListRow from './ListRow';
 import RowGroup from './RowGroup';
 
 /** Explanatory rows. A topic's `name` selects its title and text below the i18n key `textKey`. */
-const TopicList = ({ textKey, topics, ...groupProps }) => {
+const TopicList = ({ textKey, textValues, topics, ...groupProps }) => {
     const { t } = useTranslation();
 
     return (
@@ -15,7 +15,7 @@ const TopicList = ({ textKey, topics, ...groupProps }) => {
                     key={name}
                     leading={<IconTile icon={icon} color={color} />}
                     title={t(`${textKey}.${name}.title`)}
-                    subtitle={t(`${textKey}.${name}.text`)}
+                    subtitle={t(`${textKey}.${name}.text`, textValues)}
                 />
             ))}
         </RowGroup>

@@ -55,7 +55,7 @@ const ExportScreen = () => {
                     <Button
                         icon="export-variant"
                         title={t('settings.export.action')}
-                        onPress={transfer.start}
+                        onPress={transfer.startMutation}
                     />
                 )
             }

@@ -38,7 +38,7 @@ const RestoreScreen = ({ navigation }) => {
                 text={formatError(transfer.error, 'settings')}
                 primaryAction={{
                     title: t('settings.restore.chooseAnother'),
-                    onPress: transfer.start,
+                    onPress: transfer.startMutation,
                 }}
             />
         );
@@ -53,7 +53,7 @@ const RestoreScreen = ({ navigation }) => {
             primaryAction={{
                 title: t('settings.restore.action'),
                 isLoading: transfer.isPending,
-                onPress: transfer.start,
+                onPress: transfer.startMutation,
             }}
         >
             {transfer.percent > 0 && (

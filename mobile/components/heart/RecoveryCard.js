@@ -54,7 +54,7 @@ const RecoveryCard = ({ details, onSelectDate }) => {
                     value={value}
                     caption={details.recovery.status === 'calibrating' ? caption : undefined}
                 />
-                <View style={styles.verdict}>
+                <View style={styles.advice}>
                     <AppText role="heading" variant="button" color={color}>
                         {title}
                     </AppText>
@@ -79,7 +79,7 @@ const RecoveryCard = ({ details, onSelectDate }) => {
 const styles = StyleSheet.create({
     card: { gap: 12 },
     row: { flexDirection: 'row', alignItems: 'center', gap: 16 },
-    verdict: { flex: 1, gap: 2 },
+    advice: { flex: 1, gap: 2 },
 });
 
 export default RecoveryCard;

@@ -12,9 +12,9 @@ import AppText from '../AppText';
 import Badge from '../Badge';
 import Banner from '../Banner';
 import BottomSheet from '../BottomSheet';
-import IconTile from '../IconTile';
 import ListRow from '../ListRow';
 import RowGroup from '../RowGroup';
+import TopicList from '../TopicList';
 
 const TOPICS = [
     { name: 'sleep', icon: 'weather-night', color: 'sleep' },
@@ -44,19 +44,12 @@ const RecoveryMethodSheet = (sheetProps) => {
                 title={t('tracking.method.disclaimer.title')}
                 text={t('tracking.method.disclaimer.text')}
             />
-            <RowGroup isPlain>
-                {TOPICS.map(({ name, icon, color }) => (
-                    <ListRow
-                        key={name}
-                        leading={<IconTile icon={icon} color={color} size={40} />}
-                        title={t(`tracking.method.${name}.title`)}
-                        subtitle={t(`tracking.method.${name}.text`, {
-                            baselineDays: BASELINE_DAYS,
-                            calibrationNights: CALIBRATION_NIGHTS,
-                        })}
-                    />
-                ))}
-            </RowGroup>
+            <TopicList
+                isPlain
+                textKey="tracking.method"
+                textValues={{ baselineDays: BASELINE_DAYS, calibrationNights: CALIBRATION_NIGHTS }}
+                topics={TOPICS}
+            />
             <RowGroup label={t('tracking.method.advice')}>
                 {Object.entries(SCORE_RANGES).map(([advice, range]) => (
                     <ListRow

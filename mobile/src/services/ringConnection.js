@@ -1,9 +1,12 @@
 import { getPairedRing } from '../database/ring';
 import { getRingStore } from '../stores/ringStore';
 import { AppError } from '../utils/errors';
+import { defineOperationQueue } from './operationQueue';
 
 export const RING_CANCELLED = 'ring_cancelled';
 export const RING_NOT_PAIRED = 'ring_not_paired';
+
+const enqueueOperation = defineOperationQueue();
 
 const connectAndRun = async (context, operation, assertNotCancelled) => {
     const store = getRingStore(context);
@@ -31,24 +34,21 @@ const connectAndRun = async (context, operation, assertNotCancelled) => {
 /** Runs `operation(connection, ring)` after all earlier ones: a ring serves one connection. */
 export const runRingOperation = (context, operation) => {
     const store = getRingStore(context);
-    const { operationQueue, cancellationCount } = store.getState();
+    const { cancellationCount } = store.getState();
     const assertNotCancelled = () => {
         if (store.getState().cancellationCount !== cancellationCount) {
             throw new AppError(RING_CANCELLED, 'Ring operation was cancelled');
         }
     };
-    const result = operationQueue.then(() => connectAndRun(context, operation, assertNotCancelled));
-    store.setState({ operationQueue: result.catch(() => {}) });
-    return result;
+    return enqueueOperation(context, () => connectAndRun(context, operation, assertNotCancelled));
 };
 
 /** Rejects the running and queued operations. Once it resolves, none of them writes again. */
 export const cancelRingOperations = async (context) => {
     const store = getRingStore(context);
-    const { connection, operationQueue, cancellationCount } = store.getState();
+    const { connection, cancellationCount } = store.getState();
     store.setState({ cancellationCount: cancellationCount + 1 });
     if (connection) {
-        await connection.close();
-        await operationQueue;
+        await Promise.all([connection.close(), enqueueOperation(context, () => {})]);
     }
 };

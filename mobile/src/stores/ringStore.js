@@ -1,8 +1,6 @@
 import { defineStore } from './defineStore';
 
 export const getRingStore = defineStore({
-    /** Settles when every queued ring operation has ended. */
-    operationQueue: Promise.resolve(),
     /** Incremented to cancel the operations that were queued before. */
     cancellationCount: 0,
     connection: null,

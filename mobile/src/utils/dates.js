@@ -31,6 +31,6 @@ export const listDates = (firstDate, lastDate) =>
     );
 
 /** Monday is 0. */
-export const getWeekdayIndex = (date) => (new Date(date).getUTCDay() + 6) % 7;
+const getWeekdayIndex = (date) => (new Date(date).getUTCDay() + 6) % 7;
 
 export const getWeekStart = (date) => addDays(date, -getWeekdayIndex(date));

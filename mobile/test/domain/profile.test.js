@@ -49,7 +49,7 @@ test.each([
     expect(Object.keys(validateChanges({ [name]: text }))).toEqual([name]);
 });
 
-test('imperial errors speak in imperial units', () => {
+test('imperial errors use imperial units', () => {
     expect(validateChanges({ heightFeet: '2', weight: '50' }, 'imperial')).toEqual({
         heightCm: { message: 'Enter a height between 3 ft 4 in and 8 ft 2 in' },
         weight: { message: 'Enter a weight between 67 and 661 lb' },

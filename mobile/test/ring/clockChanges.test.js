@@ -4,7 +4,7 @@ import { syncRing } from '../../src/services/syncRing';
 import {
     createSimulatedRingContext,
     dumpRingTables,
-    holdTodayLogs,
+    stubTodayLogs,
     injectFault,
 } from '../support/simulatedRing';
 
@@ -35,7 +35,7 @@ test.each([
     ['west', '2027-01-08T11:00:00-05:00'],
     ['east', '2027-01-08T21:30:00+05:30'],
 ])('logs from before a flight %s are not imported again', async (_direction, arrivalTime) => {
-    const ringOptions = holdTodayLogs({
+    const ringOptions = stubTodayLogs({
         heartRate: [{ minute: 900, slotMinutes: 5, value: 70 }],
         steps: [{ minute: 900, steps: 500, kcal: 20 }],
         sleep: [createNight(0, 240, 240), createNight(840, 900, 60)],
@@ -56,7 +56,7 @@ test('a night that begins in the repeated hours takes the new offset', async () 
     const logs = {};
     const context = await createSimulatedRingContext({
         isoTime: '2027-01-08T08:00:00+01:00',
-        ringOptions: holdTodayLogs(logs),
+        ringOptions: stubTodayLogs(logs),
     });
     await syncAt(context, '2027-01-08T16:00:00-08:00');
     logs.sleep = [createNight(-120, 360, 240, 240)];
@@ -72,7 +72,7 @@ test('a night keeps its extra hour when the clock is set back during it', async 
     const logs = { sleep: [createNight(-60, 150, 210)] };
     const context = await createSimulatedRingContext({
         isoTime: '2026-10-31T20:00:00-04:00',
-        ringOptions: holdTodayLogs(logs),
+        ringOptions: stubTodayLogs(logs),
     });
     await syncAt(context, '2026-11-01T01:30:00-05:00');
     logs.sleep = [createNight(-60, 360, 240, 240)];

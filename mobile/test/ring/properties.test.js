@@ -57,7 +57,7 @@ test('any split of the same ring data into syncs, with faults anywhere, stores t
                 await syncWithTimeouts(splitContext);
                 splitContext.deviceStore.setState({ isRingInRange: true });
             }
-            splitContext.radio.interceptPacket = (packet) => packet;
+            splitContext.interceptor.interceptPacket = (packet) => packet;
             await Promise.all(contexts.map((context) => syncRing(context)));
 
             expect(await dumpRingTables(splitContext)).toEqual(

@@ -12,19 +12,19 @@ const RING_TABLES = [
     'daily_summaries',
 ];
 
-/** A context paired through the production driver. Replace `radio.interceptPacket` for faults. */
+/** Pairs through the production driver. Replace `interceptor.interceptPacket` to inject faults. */
 export const createSimulatedRingContext = async (options) => {
-    const radio = { interceptPacket: (packet) => packet };
+    const interceptor = { interceptPacket: (packet) => packet };
     const context = await createNodeContext({
         ...options,
-        interceptPacket: (packet) => radio.interceptPacket(packet),
+        interceptPacket: (packet) => interceptor.interceptPacket(packet),
     });
     await pairRing(context, context.simulatedRing);
-    return { ...context, radio };
+    return { ...context, interceptor };
 };
 
 /** Returns ring options under which today has the decoded `logs` and other days are empty. */
-export const holdTodayLogs = (logs) => ({
+export const stubTodayLogs = (logs) => ({
     readLog: ({ logType, daysAgo, wallTime }) =>
         LOG_ENCODERS[logType](daysAgo === 0 || logType === 'sleep' ? (logs[logType] ?? []) : [], {
             daysAgo,
@@ -33,9 +33,9 @@ export const holdTodayLogs = (logs) => ({
 });
 
 /** Applies `fault(packet)` to the notification with `packetIndex`, counted from now. */
-export const injectFault = ({ radio }, packetIndex, fault) => {
+export const injectFault = ({ interceptor }, packetIndex, fault) => {
     let packetCount = 0;
-    radio.interceptPacket = (packet) => {
+    interceptor.interceptPacket = (packet) => {
         packetCount += 1;
         return packetCount === packetIndex + 1 ? fault(packet) : packet;
     };

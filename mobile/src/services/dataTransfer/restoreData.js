@@ -7,8 +7,8 @@ import { pauseExtraEnrollments } from '../training/enrollments';
 import { EXPORTED_TABLES } from './exportFormat';
 import { createDamageError, readExportFile } from './readExportFile';
 
-/** The share of the progress bar that reading takes. Deriving daily values takes the rest. */
-const READ_SHARE = 0.8;
+/** The fraction of the progress that reading takes. Deriving daily values takes the rest. */
+const READ_FRACTION = 0.8;
 const INVALID_VALUE_PATTERN = /constraint failed|cannot store|datatype mismatch|malformed JSON/i;
 
 const isSqlValue = (value) =>
@@ -83,10 +83,10 @@ export const restoreData = async (context, onProgress = () => {}) => {
         await runTransaction(context.database, async (transaction) => {
             await mergePages(
                 transaction,
-                readExportFile(files, file, (fraction) => onProgress(READ_SHARE * fraction)),
+                readExportFile(files, file, (fraction) => onProgress(READ_FRACTION * fraction)),
             );
             await deriveAllDailyValues(transaction, (fraction) =>
-                onProgress(READ_SHARE + (1 - READ_SHARE) * fraction),
+                onProgress(READ_FRACTION + (1 - READ_FRACTION) * fraction),
             );
             await pauseExtraEnrollments(transaction, getToday(clock));
         });
