@@ -51,6 +51,11 @@ class ProgrammePayload(Schema):
     goal: Goal
     weeks: int = Field(ge=1, le=12)
     days: list[ProgrammeDay] = Field(min_length=1, max_length=84, description="Training days only")
+    lighter_weeks: list[Annotated[int, Field(ge=1)]] = Field(
+        default_factory=list,
+        max_length=12,
+        description="Week numbers, from 1, in which the app proposes no load increase",
+    )
 
     @model_validator(mode="after")
     def validate_day_indexes(self) -> Self:
@@ -59,6 +64,12 @@ class ProgrammePayload(Schema):
             raise ValueError("dayIndex must be unique")
         if max(day_indexes) >= self.weeks * 7:
             raise ValueError(f"dayIndex must be below {self.weeks * 7} for weeks={self.weeks}")
+        return self
+
+    @model_validator(mode="after")
+    def validate_lighter_weeks(self) -> Self:
+        if max(self.lighter_weeks, default=0) > self.weeks:
+            raise ValueError(f"each of lighterWeeks must be at most weeks={self.weeks}")
         return self
 
     @model_validator(mode="after")

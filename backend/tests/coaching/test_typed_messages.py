@@ -29,12 +29,20 @@ async def test_trainer_receives_a_check_in_without_a_note(member, trainer, conne
 
 
 async def test_member_receives_a_12_week_programme(member, trainer, connection_id):
-    programme = build_programme(range(72), [EXERCISE] * 8, weeks=12)
+    programme = build_programme(range(72), [EXERCISE] * 8, weeks=12, lighterWeeks=[4, 12])
     await trainer.send_message(connection_id, kind="programme", payload=programme)
 
     [message] = await member.list_messages(connection_id)
 
     assert (message["kind"], message["payload"]) == ("programme", programme)
+
+
+async def test_lighter_weeks_default_to_an_empty_list(member, trainer, connection_id):
+    await trainer.send_message(connection_id, kind="programme", payload=build_programme())
+
+    [message] = await member.list_messages(connection_id)
+
+    assert message["payload"]["lighterWeeks"] == []
 
 
 async def test_trainer_cannot_send_a_check_in(trainer, connection_id):
@@ -70,6 +78,8 @@ async def test_payload_must_be_valid_for_the_kind(member, connection_id, kind, p
         (build_programme([1, 1]), "dayIndex must be unique"),
         (build_programme([]), "days"),
         (build_programme(weeks=13), "weeks"),
+        (build_programme(lighterWeeks=[0]), "lighterWeeks"),
+        (build_programme(lighterWeeks=[2]), "lighterWeeks must be at most weeks=1"),
         (build_programme(title="\x00"), "title"),
         (build_programme(exercises=[EXERCISE | {"name": "\ud800"}]), "name"),
         (build_programme(exercises=[EXERCISE | {"reps": None}]), "reps and seconds"),
