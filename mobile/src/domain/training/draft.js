@@ -72,7 +72,7 @@ export const planEntry = (target, { baseline, units, loadMode }, amounts = []) =
     const planWeight = (weightKg) =>
         loadMode === 'reduce' && !baseline.isLighter
             ? reduceWeight(target.exerciseId, weightKg, units)
-            : increaseWeight(weightKg, increase, units);
+            : increaseWeight(target.exerciseId, weightKg, increase, units);
     const sets = Array.from({ length: target.sets }, (_, index) => {
         const previous = baseline?.sets[index] ?? null;
         const weightKg = (previous ?? baseline?.sets.at(-1))?.weightKg;

@@ -1,6 +1,6 @@
 import { findExercise } from '../../content/exerciseLibrary';
 import { roundToDecimals } from '../../utils/math';
-import { fromKilograms } from '../units';
+import { fromKilograms, toKilograms } from '../units';
 import { LONG_SET_SECONDS } from './exercises';
 
 const MAX_PROGRESSION_RPE = 8;
@@ -46,9 +46,21 @@ export const proposeIncrease = (baseline, units) => {
         : 0;
 };
 
-/** Returns the weight in `units`. */
-export const increaseWeight = (weightKg, increase, units) =>
-    roundToDecimals(fromKilograms(weightKg, units) + increase, 2);
+/** Logs store kg only. A weight typed in lb equals a multiple of 0.5 lb to the gram. */
+const inferTypedUnits = (weightKg) => {
+    const pounds = roundToStep(fromKilograms(weightKg, 'imperial'), 0.5);
+    return toKilograms(pounds, 'imperial') === weightKg ? 'imperial' : 'metric';
+};
+
+/** Returns the weight in `units`. One typed in the other units is first rounded to a load step. */
+export const increaseWeight = (exerciseId, weightKg, increase, units) => {
+    const weight = fromKilograms(weightKg, units);
+    const baseWeight =
+        inferTypedUnits(weightKg) === units
+            ? weight
+            : roundToStep(weight, getLoadStep(exerciseId, weightKg, units));
+    return roundToDecimals(baseWeight + increase, 2);
+};
 
 /** Returns the weight in `units`, rounded to a load that the equipment offers. */
 export const reduceWeight = (exerciseId, weightKg, units) => {
