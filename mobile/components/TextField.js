@@ -41,6 +41,8 @@ const TextField = ({
                     cursorColor={colors.brand}
                     keyboardAppearance={isDark ? 'dark' : 'light'}
                     maxFontSizeMultiplier={2}
+                    // iOS number pads have no return key, and get a Done button from this.
+                    returnKeyType={inputProps.multiline ? undefined : 'done'}
                     onFocus={() => setIsFocused(true)}
                     onBlur={handleBlur}
                     style={[styles.input, inputProps.multiline && styles.multiline]}

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import AppText from '../components/AppText';
 import Button from '../components/Button';
 import CodeInput, { CODE_LENGTH } from '../components/CodeInput';
 import FieldError from '../components/FieldError';
@@ -63,20 +65,25 @@ const CodeScreen = ({ route }) => {
                 onChange={changeCode}
             />
             <FieldError message={verification.error && formatError(verification.error, 'auth')} />
-            <Button
-                variant="text"
-                isSmall
-                title={
-                    remainingSeconds > 0
-                        ? t('auth.code.resendIn', { count: remainingSeconds })
-                        : t('auth.code.resend')
-                }
-                isDisabled={remainingSeconds > 0}
-                isLoading={codeRequest.isPending}
-                onPress={() => codeRequest.mutate(email)}
-            />
+            {remainingSeconds > 0 ? (
+                <AppText color="textMedium" align="center" isTabular style={styles.countdown}>
+                    {t('auth.code.resendIn', { count: remainingSeconds })}
+                </AppText>
+            ) : (
+                <Button
+                    variant="text"
+                    isSmall
+                    title={t('auth.code.resend')}
+                    isLoading={codeRequest.isPending}
+                    onPress={() => codeRequest.mutate(email)}
+                />
+            )}
         </Screen>
     );
 };
+
+const styles = StyleSheet.create({
+    countdown: { paddingVertical: 12 },
+});
 
 export default CodeScreen;

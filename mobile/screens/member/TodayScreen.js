@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import ErrorState from '../../components/ErrorState';
 import TodayMealsCard from '../../components/meals/TodayMealsCard';
@@ -17,11 +18,15 @@ import { usePullToSync, useRing, useSyncStatus } from '../../src/hooks/useRing';
 import { useTodayOverview } from '../../src/hooks/useTodayOverview';
 import { formatDate, formatRelativeTime } from '../../src/utils/format';
 
+// Below this width, the date and the sync status do not fit on one line.
+const FULL_SUBTITLE_WIDTH = 375;
+
 const TodayHeader = ({ today, ring }) => {
     const { t } = useTranslation();
     const now = useNow();
     const { isSyncing } = useSyncStatus();
 
+    const { width, fontScale } = useWindowDimensions();
     const subtitleParts = [formatDate(today)];
     if (ring && isSyncing) {
         subtitleParts.push(t('ring.states.syncing'));
@@ -31,7 +36,9 @@ const TodayHeader = ({ today, ring }) => {
         );
     }
 
-    return <MemberHeader title={t('common.tabs.Today')} subtitle={subtitleParts.join(' · ')} />;
+    const subtitle =
+        width / fontScale < FULL_SUBTITLE_WIDTH ? subtitleParts.at(-1) : subtitleParts.join(' · ');
+    return <MemberHeader title={t('common.tabs.Today')} subtitle={subtitle} />;
 };
 
 const TodayScreen = ({ navigation }) => {

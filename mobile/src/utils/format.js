@@ -7,6 +7,8 @@ import { roundToDecimals } from './math';
 
 export const MISSING_VALUE = '–';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const numberFormat = new Intl.NumberFormat(i18n.language);
 
 export const formatNumber = (value, decimalCount = 0) =>
@@ -14,7 +16,7 @@ export const formatNumber = (value, decimalCount = 0) =>
     numberFormat.format(roundToDecimals(value, decimalCount) + 0);
 
 export const formatWeight = (weightKg, units) =>
-    `${formatNumber(fromKilograms(weightKg, units), 2)} ${i18n.t(`common.units.${getWeightUnit(units)}`)}`;
+    `${formatNumber(fromKilograms(weightKg, units), 2)}${NO_BREAK_SPACE}${i18n.t(`common.units.${getWeightUnit(units)}`)}`;
 
 export const formatDate = (date, pattern = 'ddd D MMM') => moment.utc(date).format(pattern);
 
