@@ -13,7 +13,7 @@ import {
     startSharingTasks,
     syncSharing,
 } from '../../src/services/sharing/sharingTasks';
-import { DAY_MS } from '../../src/utils/dates';
+import { DAY_MS, SECOND_MS } from '../../src/utils/dates';
 import { Refusal } from '../fakes/api/refusal';
 import { registerCleanup } from '../support/cleanup';
 import {
@@ -154,6 +154,21 @@ describe('a phone without history', () => {
     );
 });
 
+test('a category stays off when the response to turning it on is lost', async () => {
+    const { context, server, connection, sleepToggle } = await createSharingMember({ sharing: {} });
+    const handleRequest = server.routes[PATCH_ROUTE];
+    jest.spyOn(server.routes, PATCH_ROUTE).mockImplementationOnce((request) => {
+        handleRequest(request);
+        throw new Refusal(504, 'server_unavailable');
+    });
+    await expect(enableSharing(context, sleepToggle)).rejects.toMatchObject({ status: 504 });
+
+    await syncSharing(context);
+
+    expect(listUploadedWeeks(server)).toEqual([]);
+    expect(connection.sharing.sleep).toBe(false);
+});
+
 describe('turning a category off', () => {
     test('offline reaches the server after a restart', async () => {
         const { context, server, connection, sleepToggle } = await createSharingMember();
@@ -171,6 +186,22 @@ describe('turning a category off', () => {
         await disableSharingOffline(context, sleepToggle);
 
         await shareCurrentWeek(context, connection.id);
+
+        expect(listUploadedWeeks(server)).toEqual([]);
+    });
+
+    test('excludes it from a week that is shared while its request is pending', async () => {
+        const { context, server, connection, sleepToggle } = await createSharingMember();
+        jest.useFakeTimers();
+        server.latencyMs = SECOND_MS;
+        const revocation = disableSharing(context, sleepToggle);
+        await jest.advanceTimersByTimeAsync(SECOND_MS / 2);
+
+        await Promise.all([
+            revocation,
+            shareCurrentWeek(context, connection.id),
+            jest.advanceTimersByTimeAsync(10 * SECOND_MS),
+        ]);
 
         expect(listUploadedWeeks(server)).toEqual([]);
     });

@@ -1,7 +1,14 @@
-import { deleteRevocation, listRevocations } from '../../database/sharing';
+import { deleteRevocation, insertRevocation, listRevocations } from '../../database/sharing';
 import { runTransaction } from '../../database/sql';
 import { changeSharing } from '../chat/connections';
 import { invalidateQueries } from '../queryInvalidation';
+
+export const queueRevocation = async (context, revocation) => {
+    await runTransaction(context.database, (transaction) =>
+        insertRevocation(transaction, revocation),
+    );
+    await invalidateQueries(context, 'sharingRevocations');
+};
 
 const sendRevocation = async (context, { connectionId, category }) => {
     try {

@@ -1,9 +1,6 @@
 import { getConnection } from '../../database/connections';
-import { insertRevocation } from '../../database/sharing';
-import { runTransaction } from '../../database/sql';
 import { changeSharing } from '../chat/connections';
-import { invalidateQueries } from '../queryInvalidation';
-import { sendRevocations } from './revocations';
+import { queueRevocation, sendRevocations } from './revocations';
 import { enqueueSharingOperation, syncRevocations, syncSharing } from './sharingTasks';
 import { uploadSummaries } from './summaryUploads';
 
@@ -11,23 +8,26 @@ import { uploadSummaries } from './summaryUploads';
 export const enableSharing = async (context, { connectionId, category }) => {
     await enqueueSharingOperation(context, async () => {
         await sendRevocations(context);
-        await changeSharing(context, { connectionId, sharing: { [category]: true } });
+        try {
+            await changeSharing(context, { connectionId, sharing: { [category]: true } });
+        } catch (error) {
+            // The toggle returns to off, but the server may have applied the request.
+            await queueRevocation(context, { connectionId, category });
+            throw error;
+        }
     });
     syncSharing(context);
 };
 
 /** Stops uploads at once, also offline. The server's copies go when it receives the revocation. */
 export const disableSharing = async (context, revocation) => {
-    await runTransaction(context.database, (transaction) =>
-        insertRevocation(transaction, revocation),
-    );
-    await invalidateQueries(context, 'sharingRevocations');
+    await queueRevocation(context, revocation);
     await syncRevocations(context);
 };
 
-export const shareCurrentWeek = async (context, connectionId) => {
-    const connection = await getConnection(context.database, connectionId);
-    await enqueueSharingOperation(context, () =>
-        uploadSummaries(context, connection, { includesCurrentWeek: true }),
-    );
-};
+export const shareCurrentWeek = (context, connectionId) =>
+    enqueueSharingOperation(context, async () => {
+        // Read inside the queue, because an earlier operation can turn a category off.
+        const connection = await getConnection(context.database, connectionId);
+        await uploadSummaries(context, connection, { includesCurrentWeek: true });
+    });
