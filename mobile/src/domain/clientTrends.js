@@ -69,21 +69,29 @@ const assessClient = (connection, summaries, currentWeekStart) => {
     };
 };
 
+const groupByConnectionId = (summaries) => {
+    const summariesById = {};
+    for (const summary of summaries) {
+        (summariesById[summary.connectionId] ??= []).push(summary);
+    }
+    return summariesById;
+};
+
 /** The active clients, flagged ones first, then by name. */
-export const assessClients = (connections, summaries, currentWeekStart) =>
-    connections
+export const assessClients = (connections, summaries, currentWeekStart) => {
+    const summariesById = groupByConnectionId(summaries);
+    const collator = new Intl.Collator();
+    return connections
         .filter(({ state }) => state === 'active')
         .map((connection) =>
-            assessClient(
-                connection,
-                summaries.filter(({ connectionId }) => connectionId === connection.id),
-                currentWeekStart,
-            ),
+            assessClient(connection, summariesById[connection.id] ?? [], currentWeekStart),
         )
         .sort(
             (first, second) =>
                 Boolean(second.flag) - Boolean(first.flag) ||
-                first.connection.otherParty.displayName.localeCompare(
+                collator.compare(
+                    first.connection.otherParty.displayName,
                     second.connection.otherParty.displayName,
                 ),
         );
+};
