@@ -10,6 +10,7 @@ import { formatRelativeTime, getFirstName } from '../../src/utils/format';
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
+import ConnectionMenu from '../chat/ConnectionMenu';
 import PartyAvatar from '../coaching/PartyAvatar';
 import ConfirmSheet from '../ConfirmSheet';
 import ListRow from '../ListRow';
@@ -39,6 +40,7 @@ const RequestCard = ({ connection: { id, createdAt, note, otherParty: member } }
                 leading={<PartyAvatar party={member} />}
                 title={member.displayName}
                 subtitle={formatRelativeTime(Date.parse(createdAt), now)}
+                trailing={<ConnectionMenu party={member} />}
                 style={styles.member}
             />
             {note !== '' && (
@@ -79,7 +81,7 @@ const RequestCard = ({ connection: { id, createdAt, note, otherParty: member } }
 
 const styles = StyleSheet.create({
     card: { gap: 10 },
-    member: { paddingVertical: 0 },
+    member: { marginRight: -12, paddingVertical: 0 },
     actions: { flexDirection: 'row', gap: 8 },
     action: { flex: 1 },
 });

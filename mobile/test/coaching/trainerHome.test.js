@@ -68,6 +68,16 @@ test('declines a request after confirmation', async () => {
     await waitFor(() => expect(request.state).toBe('declined'));
 });
 
+test('blocks the sender of a request without accepting it', async () => {
+    const { server, request } = await openTrainerHome();
+
+    await pressControl('More options');
+    await pressControl('Block Jo');
+    await pressControl('Block');
+
+    await waitFor(() => expect(server.blocks).toMatchObject([{ blockedId: request.memberId }]));
+});
+
 test('does not present summaries that failed to load as missing data', async () => {
     await openTrainerHome({ 'GET /summaries': new Refusal(503, 'database_unavailable') });
 
