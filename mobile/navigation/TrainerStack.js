@@ -11,7 +11,7 @@ import TrainerTabs from './TrainerTabs';
 
 const ROUTES = [
     { name: 'Tabs', component: TrainerTabs },
-    { name: 'Client', component: ClientScreen },
+    { name: 'Client', component: ClientScreen, getId: ({ params }) => params.connectionId },
     { name: 'TrainerProfileEdit', component: TrainerProfileEditScreen },
     ...CHAT_ROUTES,
     ...PROGRAMME_ROUTES,

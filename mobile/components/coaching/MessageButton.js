@@ -19,7 +19,7 @@ const MessageButton = ({ connection, ...buttonProps }) => {
             })}
             onPress={() =>
                 requirePremium('messaging', () =>
-                    navigation.navigate('Chat', { connectionId: connection.id }),
+                    navigation.navigate('Chat', { connectionId: connection.id }, { pop: true }),
                 )
             }
             {...buttonProps}

@@ -112,6 +112,25 @@ describe('Trainer Detail', () => {
         expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Hello');
     });
 
+    test("keeps a note while a notice leads to another trainer's profile", async () => {
+        const { adapters, server } = await openDirectory((arrangement) =>
+            arrangement.server.addConnection(arrangement.accountId),
+        );
+        const route = { name: 'Chat', params: { connectionId: server.connections[0].id } };
+        await pressControl(/^Daniel Krüger/);
+        await pressControl('Request coaching');
+        await enterText('Note (optional)', 'Hello');
+        await pressControl('Close');
+
+        await runInAct(() => adapters.notifications.pressNotification({ route }));
+        await pressControl(/Your trainer$/);
+        await pressControl('Back');
+        await pressControl('Back');
+
+        await pressControl('Request coaching');
+        expect(await screen.findByDisplayValue('Hello')).toBeOnTheScreen();
+    });
+
     test('cancels a request', async () => {
         const { server } = await openDirectory();
         await sendRequest('');
