@@ -24,6 +24,7 @@ test('Chat of a premium member', async ({ app }) => {
     await captureScreen(app, 'chat/offline');
     await app.enterText('Message', 'My knee felt fine on the way down. '.repeat(58));
     await captureScreen(app, 'chat/too-long');
+    await app.enterText('Message', 'My knee felt fine on the way down.');
 
     await callApi(app, 'PATCH', `/connections/${connection.id}`, {
         data: { action: 'end' },

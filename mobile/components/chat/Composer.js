@@ -39,7 +39,11 @@ const Composer = ({ connection, onQueued }) => {
     const styles = useThemedStyles(createStyles);
     const { draft, changeDraft, flushDraft } = useDraft(connection);
     const { mutate } = useServiceMutation(queueMessage, {
-        onSuccess: onQueued,
+        // The stored draft is cleared only after the outbox holds its text.
+        onSuccess: () => {
+            flushDraft();
+            onQueued();
+        },
         onError: (_error, { body }) => changeDraft(body),
     });
     const bodyLength = countCodePoints(normalizeText(draft));
@@ -47,7 +51,6 @@ const Composer = ({ connection, onQueued }) => {
     const sendDraft = () => {
         mutate({ connectionId: connection.id, body: draft });
         changeDraft('');
-        flushDraft();
     };
 
     return (

@@ -22,11 +22,11 @@ const PREFIX_COLORS = {
 };
 
 /** Returns `message` and its `prefix`. An unread message has priority over unsent text. */
-const selectPreview = ({ draft, lastMessage, otherParty, state, unreadCount }, outboxMessage) => {
+const selectPreview = ({ draft, lastMessage, otherParty, unreadCount }, outboxMessage) => {
     if (unreadCount === 0 && outboxMessage) {
         return { prefix: describeOutboxMessage(outboxMessage).status, message: outboxMessage };
     }
-    if (unreadCount === 0 && state === 'active' && draft.trim()) {
+    if (unreadCount === 0 && draft.trim()) {
         return { prefix: 'draft', message: { kind: 'text', body: draft } };
     }
     const isOwn = lastMessage !== null && lastMessage.senderId !== otherParty.id;

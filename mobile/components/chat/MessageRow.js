@@ -18,27 +18,40 @@ const CONTENT_BY_KIND = {
     programme: ProgrammeCard,
 };
 
+const UNSENT_APPEARANCES = {
+    notSent: { icon: 'alert-circle', color: 'danger' },
+    draft: { icon: 'pencil-outline', color: 'brand' },
+};
+
+const UnsentFooter = ({ status, onPress }) => {
+    const { t } = useTranslation();
+    const { icon, color } = UNSENT_APPEARANCES[status];
+    const statusText = t(`chat.statuses.${status}`);
+
+    return (
+        <Touchable aria-label={t('chat.unsent.label', { status: statusText })} onPress={onPress}>
+            <View style={styles.footer}>
+                <Icon name={icon} size={14} color={color} />
+                <AppText variant="captionStrong" color={color}>
+                    {statusText}
+                </AppText>
+                <AppText variant="caption" color="textLow">
+                    {t('chat.unsent.hint')}
+                </AppText>
+            </View>
+        </Touchable>
+    );
+};
+
 const MessageFooter = ({ message, senderName, onUnsentPress }) => {
     const { t } = useTranslation();
     const { clock } = useAppContext().adapters;
-    const time = formatTime(message.timestamp, clock.getUtcOffset());
-    const statusText = t(`chat.statuses.${message.status}`, { time });
 
-    if (message.status === 'notSent') {
-        return (
-            <Touchable aria-label={t('chat.unsent.label')} onPress={() => onUnsentPress(message)}>
-                <View style={styles.footer}>
-                    <Icon name="alert-circle" size={14} color="danger" />
-                    <AppText variant="captionStrong" color="danger">
-                        {statusText}
-                    </AppText>
-                    <AppText variant="caption" color="textLow">
-                        {t('chat.unsent.hint')}
-                    </AppText>
-                </View>
-            </Touchable>
-        );
+    if (message.status in UNSENT_APPEARANCES) {
+        return <UnsentFooter status={message.status} onPress={() => onUnsentPress(message)} />;
     }
+
+    const time = formatTime(message.timestamp, clock.getUtcOffset());
 
     return (
         <View style={styles.footer}>
@@ -50,7 +63,7 @@ const MessageFooter = ({ message, senderName, onUnsentPress }) => {
                     message.isOwn ? undefined : t('chat.receivedLabel', { name: senderName, time })
                 }
             >
-                {statusText}
+                {t(`chat.statuses.${message.status}`, { time })}
             </AppText>
         </View>
     );

@@ -2,14 +2,14 @@ import { MINUTE_MS, toLocalDate } from '../utils/dates';
 
 /**
  * @typedef {object} ThreadMessage
- * @property {string} clientId
+ * @property {string} [clientId] Absent for a draft.
  * @property {'text' | 'check_in' | 'programme'} kind
  * @property {string} body
  * @property {object | null} payload
  * @property {number} [seq] Absent until the server has stored the message.
- * @property {number} timestamp
+ * @property {number} [timestamp] Absent for a draft.
  * @property {boolean} isOwn
- * @property {'received' | 'queued' | 'sent' | 'read' | 'notSent'} status
+ * @property {'received' | 'queued' | 'sent' | 'read' | 'notSent' | 'draft'} status
  */
 
 /** In code points. */
@@ -56,3 +56,17 @@ export const buildThreadRows = ({ messages, outboxMessages }, connection, utcOff
             dateHeading: thread[index - 1]?.date === message.date ? null : message.date,
             hasFooter: !isGroupedWithNext(message, thread[index + 1]),
         }));
+
+/** The row that shows a draft while the composer is unavailable. Null for a blank draft. */
+export const buildDraftRow = ({ id: connectionId, draft }) => {
+    const body = draft.trim();
+    const message = {
+        connectionId,
+        kind: 'text',
+        body,
+        payload: null,
+        isOwn: true,
+        status: 'draft',
+    };
+    return body ? { key: 'draft', message, dateHeading: null, hasFooter: true } : null;
+};

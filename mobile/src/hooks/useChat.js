@@ -5,12 +5,13 @@ import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { getBlocks } from '../api/connections';
 import { listOutboxMessages } from '../database/messages';
 import { getLastSeq } from '../domain/connections';
-import { buildThreadRows } from '../domain/messages';
+import { buildDraftRow, buildThreadRows } from '../domain/messages';
 import { PAGE_SIZE, downloadThread, loadThread } from '../services/chat/messages';
 import { markThreadRead } from '../services/chat/readCursors';
 import { runChatTask } from '../services/chat/runChatTask';
 import { requestNoticePermission } from '../services/notices/notices';
 import { useAppContext } from './useAppContext';
+import { usePremium } from './usePremium';
 import { useServiceQuery } from './useService';
 
 export const useOutboxMessages = () =>
@@ -21,6 +22,7 @@ export const useBlocks = () => useServiceQuery(['blocks'], ({ api }) => getBlock
 /** `rows` come from the cache, and are undefined until it is read. `downloadQuery` fills it. */
 export const useThread = (connection) => {
     const utcOffset = useAppContext().adapters.clock.getUtcOffset();
+    const hasComposer = usePremium().isPremium && connection.state === 'active';
     const [messageCount, setMessageCount] = useState(PAGE_SIZE);
     const { data: thread } = useServiceQuery(
         ['messages', connection.id, messageCount],
@@ -32,10 +34,10 @@ export const useThread = (connection) => {
         (context) => downloadThread(context, connection, messageCount).then(() => null),
         { gcTime: 0 },
     );
-    const rows = useMemo(
-        () => thread && buildThreadRows(thread, connection, utcOffset),
-        [thread, connection, utcOffset],
-    );
+    const rows = useMemo(() => {
+        const draftRow = hasComposer ? null : buildDraftRow(connection);
+        return thread && buildThreadRows(thread, connection, utcOffset).concat(draftRow ?? []);
+    }, [thread, connection, hasComposer, utcOffset]);
     const hasOlderMessages = thread?.messages[0]?.seq > 1;
     const loadOlderMessages = () => setMessageCount(thread.messages.length + PAGE_SIZE);
     return { rows, downloadQuery, hasOlderMessages, loadOlderMessages };

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { runTransaction } from '../../src/database/sql';
 import { countRows } from '../../src/database/tableScan';
+import { saveDraft } from '../../src/services/chat/connections';
 import { syncChat } from '../../src/services/chat/syncChat';
 import { Refusal } from '../fakes/api/refusal';
 import {
@@ -32,6 +33,19 @@ const openUnsentMessageOptions = async () => {
     await pressControl('Not sent, show options');
     return conversation;
 };
+
+const endCoachingWithDraft = async (draft) => {
+    const conversation = await openConversation();
+    const { server, connection } = conversation;
+    await enterText('Message', draft);
+    await runInAct(() => server.updateConnection(connection, { state: 'ended' }));
+    return conversation;
+};
+
+const rejectOutboxInserts = ({ database }) =>
+    database.execute(
+        "CREATE TRIGGER fail_insert BEFORE INSERT ON outbox_messages BEGIN SELECT raise(ABORT, 'disk full'); END",
+    );
 
 test('the header counts live messages until the conversation is opened', async () => {
     const { adapters, addIncomingMessages } = await createConversation();
@@ -122,6 +136,56 @@ test('a draft is saved when the app leaves the foreground', async () => {
     expect((await getCachedConnection(context)).draft).toBe('About Friday');
 });
 
+test('a draft moves into the thread when coaching ends', async () => {
+    await endCoachingWithDraft('About Friday');
+    await pressControl('Back');
+
+    await pressControl(/Ended, Draft: About Friday/);
+
+    expect(await screen.findByText('About Friday')).toBeOnTheScreen();
+});
+
+test('a draft can be deleted after coaching has ended', async () => {
+    const { context } = await endCoachingWithDraft('About Friday');
+
+    await pressControl('Draft, show options');
+    await pressControl('Delete message');
+
+    expect(await screen.findByText('No messages')).toBeOnTheScreen();
+    expect((await getCachedConnection(context)).draft).toBe('');
+});
+
+test('a draft shows in the thread without Premium', async () => {
+    const { context, adapters, connection } = await createConversation({ isPremium: false });
+    await saveDraft(context, { connectionId: connection.id, draft: 'About Friday' });
+
+    await renderMemberChat(adapters);
+
+    expect(await screen.findByText('About Friday')).toBeOnTheScreen();
+});
+
+test('a draft stays stored until its message is queued', async () => {
+    const { context, adapters, connection } = await createConversation();
+    await saveDraft(context, { connectionId: connection.id, draft: 'Hello' });
+    await renderMemberChat(adapters);
+    await rejectOutboxInserts(context);
+
+    await pressControl('Send');
+
+    expect((await getCachedConnection(context)).draft).toBe('Hello');
+    expect(adapters.crashReporter.errors.splice(0)).toHaveLength(1);
+});
+
+test("Message on the trainer's profile returns to the chat that opened it", async () => {
+    await openConversation();
+    await pressControl(/Your trainer$/);
+    await pressControl('Message Maya');
+
+    await pressControl('Back');
+
+    expect(await screen.findByRole('button', { name: /No messages yet/ })).toBeOnTheScreen();
+});
+
 test('the limit counts an emoji once, and keeps text that exceeds it', async () => {
     await openConversation();
     await enterText('Message', '💪'.repeat(2000));
@@ -135,9 +199,7 @@ test('the limit counts an emoji once, and keeps text that exceeds it', async () 
 
 test('the text returns to the composer when it cannot be queued', async () => {
     const { context, adapters } = await openConversation();
-    await context.database.execute(
-        "CREATE TRIGGER fail_insert BEFORE INSERT ON outbox_messages BEGIN SELECT raise(ABORT, 'disk full'); END",
-    );
+    await rejectOutboxInserts(context);
 
     await sendText('Hello');
 
