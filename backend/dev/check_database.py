@@ -1,6 +1,7 @@
-"""Exits with a short error when PostgreSQL is unreachable: `python -m dev.check_database`."""
+"""Exits with a one-line error when PostgreSQL is unreachable: `python -m dev.check_database`."""
 
 import asyncio
+import logging
 import sys
 
 from app.errors import DatabaseUnavailableError
@@ -16,4 +17,5 @@ async def find_connection_error() -> str | None:
 
 
 if __name__ == "__main__":
+    logging.disable(logging.WARNING)
     sys.exit(asyncio.run(find_connection_error()))

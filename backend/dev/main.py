@@ -1,11 +1,11 @@
 """The development entry point: `python -m dev.main`."""
 
 import asyncio
-import signal
 import sys
 from contextlib import AsyncExitStack, suppress
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from types import FrameType
 from typing import Annotated
 
 import typer
@@ -25,6 +25,13 @@ from dev.seed import seed_database
 
 SECRET_KEY = "development-only-secret-key-0123456789"
 UPLOAD_DIRECTORY = Path(__file__).parents[1] / "uploads"
+
+
+class GracefulServer(uvicorn.Server):
+    """Always finishes its clean-up, although `npm run dev` delivers Ctrl-C twice."""
+
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        self.should_exit = True
 
 
 def create_dev_app(database_url: str, upload_directory: Path, inbox: Inbox) -> FastAPI:
@@ -61,10 +68,7 @@ async def serve_app(host: str, port: int, is_temporary: bool) -> None:
         inbox = await stack.enter_async_context(run_inbox(is_verbose=True))
         app = create_dev_app(database_url, upload_directory, inbox)
         await seed_database(app)
-        # Uvicorn raises the signal again after its shutdown, which would cancel the clean-up.
-        for signal_number in (signal.SIGINT, signal.SIGTERM):
-            signal.signal(signal_number, signal.SIG_IGN)
-        await uvicorn.Server(uvicorn.Config(app, host=host, port=port, access_log=False)).serve()
+        await GracefulServer(uvicorn.Config(app, host=host, port=port, access_log=False)).serve()
 
 
 def run_server(
