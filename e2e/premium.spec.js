@@ -75,3 +75,14 @@ test('a purchase interrupted by a lost connection completes at the next launch',
     await app.pressControl('Settings');
     await expect(app.getText('Yearly Premium')).toBeVisible();
 });
+
+test('both plans stay in view above a status banner', async ({ app }) => {
+    await app.page.setViewportSize({ width: 320, height: 640 });
+    await app.signIn();
+    await app.setDeviceState({ purchaseOutcome: 'cancelled' });
+
+    await buyYearlyPlan(app);
+
+    await expect(app.getText(/You haven't been charged/)).toBeVisible();
+    await expect(app.getControl(/Monthly/, 'radio')).toBeInViewport({ ratio: 1 });
+});

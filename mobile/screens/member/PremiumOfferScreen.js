@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
@@ -26,10 +26,20 @@ const PremiumOfferScreen = ({ route }) => {
     const { data: plans, isPending: isLoadingPlans } = offer.plansQuery;
     const selectedPlan = plans?.find(({ id }) => id === selectedPlanId) ?? plans?.[0];
     const isCompact = height / fontScale < MIN_HEIGHT_FOR_ARTWORK;
+    const scrollRef = useRef(null);
+    const [bannerHeight, setBannerHeight] = useState(0);
+
+    // A banner enlarges the footer, which would otherwise cover the last plan.
+    useEffect(() => {
+        if (bannerHeight > 0) {
+            scrollRef.current.scrollToEnd();
+        }
+    }, [bannerHeight]);
 
     return (
         <DarkScreen
             glowCenterY={0.12}
+            scrollRef={scrollRef}
             header={
                 <ScreenHeader
                     backIcon="close"
@@ -44,7 +54,11 @@ const PremiumOfferScreen = ({ route }) => {
             }
             footer={
                 <>
-                    <OfferStatusBanner offer={offer} />
+                    <View
+                        onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
+                    >
+                        <OfferStatusBanner offer={offer} />
+                    </View>
                     <OfferButton offer={offer} plan={selectedPlan} />
                     <View style={styles.terms}>
                         <AppText variant="caption" color="textMedium" align="center">
@@ -57,7 +71,7 @@ const PremiumOfferScreen = ({ route }) => {
         >
             {!isCompact && (
                 <View style={styles.artwork}>
-                    <RingIllustration size={120} />
+                    <RingIllustration size={bannerHeight > 0 ? 64 : 120} />
                 </View>
             )}
             <AppText role="heading" variant={isCompact ? 'value' : 'title'} align="center">
