@@ -15,9 +15,10 @@ const createPlan = async (app, profile) => {
 
 test('a premium member generates a plan, swaps a meal and ticks it off', async ({ app }) => {
     await createPlan(app);
-    const dinner = await readMealRow(app.getControl(/^Dinner, /));
+    // Lunch and dinner share recipes, so only a breakfast's title is unique within its day.
+    const breakfast = await readMealRow(app.getControl(/^Breakfast, /));
 
-    await app.pressControl(`Swap ${dinner.title}`);
+    await app.pressControl(`Swap ${breakfast.title}`);
     const alternatives = app.page.getByRole('button', { name: /^\d+ min, / });
     await expect(alternatives).toHaveCount(3);
     const { title, kcal } = await readMealRow(alternatives.first());

@@ -99,6 +99,12 @@ test('Eat with allergies and without a connection', async ({ app }) => {
     await saveProfile(app, { allergies: ['soy', 'chickpeas', 'beans', 'peas', 'onion'] });
     await captureEnd(app, 'meals/profile-changed');
 
+    await app.page.route('**/meal-plans/alternatives*', (route) => route.fulfill({ status: 500 }));
+    await app.pressControl(/^(Swap|Replace) /);
+    await expect(app.getControl('Retry')).toBeVisible();
+    await captureScreen(app, 'meals/swap-error');
+    await app.pressControl('Close');
+
     await app.setDeviceState({ isOnline: false });
     await app.pressControl('New meal plan');
     await app.pressControl('Make new plan');
@@ -107,6 +113,15 @@ test('Eat with allergies and without a connection', async ({ app }) => {
     await app.pressControl('Use offline plan');
     await expect(app.getText('No safe recipe')).toBeVisible();
     await captureEnd(app, 'meals/template');
+
+    await saveProfile(app, { allergies: ['cumin', 'olives', 'soy', 'peas', 'berries'] });
+    await app.pressControl('Replace dinner');
+    await expect(app.getText('No safe alternative')).toBeVisible();
+    await captureScreen(app, 'meals/swap-empty');
+    await app.pressControl('Close');
+    await app.pressControl('Shopping list');
+    await expect(app.getText('Nothing to buy')).toBeVisible();
+    await captureScreen(app, 'meals/shopping-empty');
 });
 
 test('Eat without safe recipes or a profile', async ({ app }) => {

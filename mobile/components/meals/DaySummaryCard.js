@@ -49,7 +49,12 @@ const DaySummaryCard = ({ eaten, targets }) => {
             <View style={styles.progress}>
                 <ProgressRing progress={eaten.kcal / targets.kcal} size={116} color="positive">
                     <View accessible>
-                        <AppText variant="value" align="center" isTabular>
+                        <AppText
+                            variant="value"
+                            align="center"
+                            isTabular
+                            maxFontSizeMultiplier={1.1}
+                        >
                             {formatNumber(Math.abs(remainingKcal))}
                         </AppText>
                         <AppText

@@ -8,6 +8,7 @@ import { useToast } from '../../src/hooks/useToast';
 import { loadMealAlternatives, swapMeal } from '../../src/services/meals/mealSwaps';
 import { formatNumber } from '../../src/utils/format';
 import { formatInlineSlot } from '../../src/utils/mealText';
+import AppText from '../AppText';
 import BottomSheet from '../BottomSheet';
 import EmptyState from '../EmptyState';
 import ErrorState from '../ErrorState';
@@ -49,18 +50,23 @@ const AlternativeList = ({ meal, onSelect, onPremiumRequired }) => {
         );
     }
     return (
-        <RowGroup>
-            {query.data.map((alternative) => (
-                <FoodRow
-                    key={alternative.recipeId}
-                    tile={<MealTile meal={alternative} />}
-                    label={t('meals.recipe.minutes', { count: alternative.prepMinutes })}
-                    title={alternative.title}
-                    nutrition={alternative}
-                    onPress={() => onSelect(alternative)}
-                />
-            ))}
-        </RowGroup>
+        <>
+            <AppText color="textMedium">
+                {t('meals.swap.text', { kcal: formatNumber(meal.kcal) })}
+            </AppText>
+            <RowGroup>
+                {query.data.map((alternative) => (
+                    <FoodRow
+                        key={alternative.recipeId}
+                        tile={<MealTile meal={alternative} />}
+                        label={t('meals.recipe.minutes', { count: alternative.prepMinutes })}
+                        title={alternative.title}
+                        nutrition={alternative}
+                        onPress={() => onSelect(alternative)}
+                    />
+                ))}
+            </RowGroup>
+        </>
     );
 };
 
@@ -81,7 +87,6 @@ const SwapSheet = ({ meal, ...sheetProps }) => {
         meal && (
             <BottomSheet
                 title={t('meals.swap.title', { slot: formatInlineSlot(meal.slot) })}
-                text={t('meals.swap.text', { kcal: formatNumber(meal.kcal) })}
                 onHidden={onHidden}
                 {...sheetProps}
             >

@@ -8,7 +8,7 @@ import { getMinuteOfDay, getToday, getWeekStart } from '../../src/utils/dates';
 import { createRandom } from '../random';
 
 const EATEN_FRACTION = 0.88;
-const MEAL_HOURS = { breakfast: 8, lunch: 13, dinner: 20, snack: 21 };
+const MEAL_HOURS = { breakfast: 8, lunch: 13, dinner: 21, snack: 22 };
 
 /** The meals come from the template, but are stored as planner output to show the usual screen. */
 export const seedMealHistory = async (context, { isPremium, weekCount = 4 }) => {

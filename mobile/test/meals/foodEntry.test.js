@@ -55,7 +55,7 @@ test('a blank form shows an error at each required field', async () => {
     await pressControl('Save');
 
     expect(screen.getByText('Enter a name')).toBeOnTheScreen();
-    expect(screen.getByText('Enter a number from 0 to 5,000')).toBeOnTheScreen();
+    expect(screen.getByText('Enter 0 to 5,000')).toBeOnTheScreen();
 });
 
 test('an edit replaces the entry, and an excess shows as kcal over', async () => {
