@@ -29,6 +29,11 @@ test('Directory, requests and sharing', async ({ app }) => {
     await app.pressControl('Zulu', 'radio');
     await expect(app.getText('No trainers match')).toBeVisible();
     await captureScreen(app, 'trainers/no-match');
+    await app.setDeviceState({ isOnline: false });
+    await app.enterText('Search by name', 'Dan');
+    await expect(app.getControl('Retry')).toBeVisible();
+    await captureScreen(app, 'trainers/offline');
+    await app.setDeviceState({ isOnline: true });
     await app.pressControl('Clear filters');
 
     await app.pressControl(/^Daniel Krüger/);
@@ -69,6 +74,9 @@ test('Trainer Home and profile', async ({ app }) => {
     await app.signIn({ ...TRAINER_LOGIN, email: 'maya@example.com', displayName: 'Maya Okafor' });
     await expect(app.getControl(/^Alex Brandt/)).toBeVisible();
     await captureScreen(app, 'trainer/home');
+    await app.pressControl('Decline Jo Whitfield');
+    await captureScreen(app, 'trainer/decline-request');
+    await app.pressControl('Cancel');
     await app.pressControl(/^Alex Brandt/);
     await expect(app.getText('Activity is not shared')).toBeVisible();
     await captureScreen(app, 'trainer/client');

@@ -68,7 +68,6 @@ const InboxScreen = ({ navigation, route }) => {
                     onPress={() => navigation.navigate('Chat', { connectionId: item.id })}
                 />
             )}
-
             ListEmptyComponent={
                 <InboxPlaceholder connectionsQuery={connectionsQuery} navigation={navigation} />
             }

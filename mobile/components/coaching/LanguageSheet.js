@@ -15,7 +15,7 @@ const LanguageSheet = ({ value, onChange, ...sheetProps }) => {
         .filter(({ label }) => label.toLowerCase().includes(search.trim().toLowerCase()));
 
     return (
-        <BottomSheet onHidden={() => setSearch('')} {...sheetProps}>
+        <BottomSheet isFullHeight onHidden={() => setSearch('')} {...sheetProps}>
             <TextField
                 icon="magnify"
                 aria-label={t('coaching.languageSheet.search')}

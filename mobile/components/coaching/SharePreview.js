@@ -50,7 +50,7 @@ const SharePreview = ({ categories, trainerName }) => {
     const { data: summary } = useWeeklySummary(weekStart);
 
     return (
-        <View style={[styles.preview, categories.length === 0 && styles.fill]}>
+        <View style={styles.preview}>
             <CardLabel>{t('coaching.sharing.preview')}</CardLabel>
             {categories.length === 0 ? (
                 <View style={styles.empty}>
@@ -92,14 +92,7 @@ const createStyles = ({ colors, sizes }) =>
             borderRadius: sizes.cardRadius,
             backgroundColor: colors.background,
         },
-        empty: {
-            flexGrow: 1,
-            alignItems: 'center',
-            justifyContent: 'center',
-            gap: 12,
-            padding: 16,
-        },
-        fill: { flexGrow: 1 },
+        empty: { alignItems: 'center', gap: 12, padding: 16 },
         category: {
             gap: 4,
             paddingTop: 8,
