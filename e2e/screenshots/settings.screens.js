@@ -15,7 +15,10 @@ test('member settings', async ({ app }) => {
     await app.signIn({ hasHistory: true, isPremium: true });
     await app.pressControl('Settings');
     await captureScreen(app, 'settings/member');
-    await captureDetail(app, /^Sam Rivera/, 'profile');
+    await app.pressControl(/^Sam Rivera/);
+    await app.enterText('Weight', '79');
+    await captureScreen(app, 'settings/profile');
+    await captureDetail(app, 'Back', 'profile-unsaved', 'Discard');
     await captureDetail(app, /^Appearance/, 'appearance', 'Close');
     await app.pressControl(/^R02_4F1A/);
     await captureScreen(app, 'settings/ring');
@@ -24,7 +27,11 @@ test('member settings', async ({ app }) => {
     await app.pressControl('Back');
     await captureDetail(app, 'What leaves this phone', 'privacy');
     await captureDetail(app, /^Delete local data/, 'delete-local', 'Cancel');
-    await captureDetail(app, 'Request account deletion', 'delete-account');
+    await captureDetail(app, /^Sign out/, 'sign-out', 'Cancel');
+    await app.pressControl('Request account deletion');
+    await captureScreen(app, 'settings/delete-account');
+    await captureDetail(app, 'Delete account', 'delete-account-confirm', 'Cancel');
+    await app.pressControl('Back');
     await captureDetail(app, 'Terms of use', 'terms');
     await captureDetail(app, 'Licences', 'licences');
     await captureScreen(app, 'settings/member-end');

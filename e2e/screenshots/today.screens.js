@@ -24,4 +24,7 @@ test('Today without history', async ({ app }) => {
     await captureScreen(app, 'today/new-ring');
     await app.callService('dev/sampleData/ringHistory.js', 'seedRingHistory', 2);
     await captureScreen(app, 'today/calibrating');
+
+    await app.callService('dev/sampleData/recoveryNights.js', 'seedLowRecovery');
+    await captureScreen(app, 'today/take-it-easy');
 });

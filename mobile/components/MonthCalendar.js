@@ -34,8 +34,13 @@ const CalendarDay = ({ date, today, isSelected, mark, onPress }) => {
                 >
                     {formatDate(date, 'D')}
                 </AppText>
+                <View
+                    style={[
+                        styles.dot,
+                        mark && { backgroundColor: colors[isSelected ? 'onBrand' : mark.color] },
+                    ]}
+                />
             </View>
-            <View style={[styles.dot, mark && { backgroundColor: colors[mark.color] }]} />
         </Touchable>
     );
 };
@@ -86,17 +91,19 @@ const createStyles = ({ colors }) =>
     StyleSheet.create({
         calendar: { gap: 10 },
         grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -10 },
-        cell: { width: '14.28%', minWidth: 0, alignItems: 'center', gap: 2, paddingVertical: 3 },
+        cell: { width: '14.28%', minWidth: 0, alignItems: 'center', paddingVertical: 3 },
         day: {
-            width: 34,
-            height: 34,
-            borderRadius: 17,
+            width: 40,
+            height: 40,
+            borderRadius: 20,
             alignItems: 'center',
             justifyContent: 'center',
+            borderWidth: 1.5,
+            borderColor: 'transparent',
         },
-        today: { borderWidth: 1.5, borderColor: colors.brand },
+        today: { borderColor: colors.brand },
         selected: { backgroundColor: colors.brand },
-        dot: { width: 5, height: 5, borderRadius: 3 },
+        dot: { position: 'absolute', bottom: 3, width: 5, height: 5, borderRadius: 3 },
     });
 
 export default MonthCalendar;

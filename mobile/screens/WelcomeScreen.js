@@ -15,8 +15,8 @@ const TEXT_AND_BUTTONS_HEIGHT = 490;
 
 const WelcomeScreen = ({ navigation }) => {
     const { t } = useTranslation();
-    const { width, height } = useWindowDimensions();
-    const artworkSize = clampValue(height - TEXT_AND_BUTTONS_HEIGHT, 170, 350);
+    const { width, height, fontScale } = useWindowDimensions();
+    const artworkSize = clampValue(height - TEXT_AND_BUTTONS_HEIGHT * fontScale, 170, 350);
     const headlineSize = Math.min(36, width * 0.092);
 
     return (
