@@ -19,7 +19,7 @@ export const createSwitchableTransport = ({ nativeTransport, simulation, deviceS
             const transport = selectTransport(isSwitchOn() || isSimulatedRing(deviceId));
             return transport.pairRing(deviceId, driverState);
         },
-        openConnection: (ring) =>
-            selectTransport(isSimulatedRing(ring.deviceId)).openConnection(ring),
+        openConnection: (ring, signal) =>
+            selectTransport(isSimulatedRing(ring.deviceId)).openConnection(ring, signal),
     };
 };

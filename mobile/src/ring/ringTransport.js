@@ -10,7 +10,8 @@
  * @property {(listeners: {onRing: (ring: NearbyRing) => void, onError: (error: Error) => void}) => () => void} startScan
  *     Returns the function that stops the scan.
  * @property {(deviceId: string, previousDriverState?: object) => Promise<RingStatus & {driverState: object}>} pairRing
- * @property {(ring: {deviceId: string, driverState: object}) => Promise<RingConnection>} openConnection
+ * @property {(ring: {deviceId: string, driverState: object}, signal: AbortSignal) => Promise<RingConnection>} openConnection
+ *     Aborting `signal` closes the connection, also while it is being opened.
  *
  * @typedef {{deviceId: string, name: string, rssi: number | null}} NearbyRing
  * @typedef {{firmware: string | null, batteryPct: number, isCharging: boolean}} RingStatus

@@ -8,25 +8,31 @@ export const RING_NOT_PAIRED = 'ring_not_paired';
 
 const enqueueOperation = defineOperationQueue();
 
-const connectAndRun = async (context, operation, assertNotCancelled) => {
+const assertNotCancelled = (signal) => {
+    if (signal.aborted) {
+        throw new AppError(RING_CANCELLED, 'Ring operation was cancelled');
+    }
+};
+
+const connectAndRun = async (context, operation, signal) => {
     const store = getRingStore(context);
-    assertNotCancelled();
+    assertNotCancelled(signal);
     const ring = await getPairedRing(context.database);
     if (!ring) {
         throw new AppError(RING_NOT_PAIRED, 'No ring is paired');
     }
     let connection = null;
     try {
-        connection = await context.adapters.ringTransport.openConnection(ring);
-        assertNotCancelled();
-        store.setState({ connection });
+        connection = await context.adapters.ringTransport.openConnection(ring, signal);
+        assertNotCancelled(signal);
+        store.setState({ isConnected: true });
         return await operation(connection, ring);
     } catch (error) {
         // Cancelling closes the connection, which the operation sees as an unreachable ring.
-        assertNotCancelled();
+        assertNotCancelled(signal);
         throw error;
     } finally {
-        store.setState({ connection: null });
+        store.setState({ isConnected: false });
         await connection?.close();
     }
 };
@@ -34,21 +40,21 @@ const connectAndRun = async (context, operation, assertNotCancelled) => {
 /** Runs `operation(connection, ring)` after all earlier ones: a ring serves one connection. */
 export const runRingOperation = (context, operation) => {
     const store = getRingStore(context);
-    const { cancellationCount } = store.getState();
-    const assertNotCancelled = () => {
-        if (store.getState().cancellationCount !== cancellationCount) {
-            throw new AppError(RING_CANCELLED, 'Ring operation was cancelled');
-        }
-    };
-    return enqueueOperation(context, () => connectAndRun(context, operation, assertNotCancelled));
+    const abortController = store.getState().abortController ?? new AbortController();
+    store.setState({ abortController });
+    return enqueueOperation(context, () =>
+        connectAndRun(context, operation, abortController.signal),
+    );
 };
 
 /** Rejects the running and queued operations. Once it resolves, none of them writes again. */
 export const cancelRingOperations = async (context) => {
     const store = getRingStore(context);
-    const { connection, cancellationCount } = store.getState();
-    store.setState({ cancellationCount: cancellationCount + 1 });
-    if (connection) {
-        await Promise.all([connection.close(), enqueueOperation(context, () => {})]);
+    const { abortController, isConnected } = store.getState();
+    store.setState({ abortController: null });
+    abortController?.abort();
+    // An operation that is still connecting can take 10 s to end, and writes nothing.
+    if (isConnected) {
+        await enqueueOperation(context, () => {});
     }
 };

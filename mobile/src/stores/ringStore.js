@@ -1,9 +1,9 @@
 import { defineStore } from './defineStore';
 
 export const getRingStore = defineStore({
-    /** Incremented to cancel the operations that were queued before. */
-    cancellationCount: 0,
-    connection: null,
+    /** Cancels the running and queued operations. */
+    abortController: null,
+    isConnected: false,
     /** The promise of the running sync. */
     activeSync: null,
     /** From 0 to 1. */

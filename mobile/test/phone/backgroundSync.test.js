@@ -66,8 +66,6 @@ const runHeadlessTask = () =>
 
 const getDatabase = ({ sessionStore }) => sessionStore.getState().accountContext.database;
 
-const dropHeartRateLog = (packet) => (packet[0] === Opcode.HEART_RATE_LOG ? null : packet);
-
 beforeEach(() => {
     jest.clearAllMocks();
     // No test advances these timers, so none fires.
@@ -122,8 +120,11 @@ test('a slow sync stops at the deadline, and the next run resumes it', async () 
     expect(lastSeq).toBeGreaterThan(interruptedRing.lastSeq);
 });
 
-test('the timeout callback ends a sync with a silent ring', async () => {
-    await launchWithPairedRing(dropHeartRateLog);
+test.each([
+    ['while connecting', Opcode.BATTERY],
+    ['within a log', Opcode.HEART_RATE_LOG],
+])('the timeout callback ends a sync with a ring that goes silent %s', async (_name, opcode) => {
+    await launchWithPairedRing((packet) => (packet[0] === opcode ? null : packet));
     backgroundTasks.scheduleTask();
     const [, onEvent, onTimeout] = BackgroundFetch.configure.mock.lastCall;
 

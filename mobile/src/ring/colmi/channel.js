@@ -9,7 +9,7 @@ export const REPLY_TIMEOUT_MS = 5000;
 const MAX_REPLY_PACKETS = 512;
 
 /** Exchanges commands over a Bluetooth link, one at a time. A timer fires only on failure. */
-export const openChannel = (link) => {
+export const openChannel = (link, signal) => {
     let pending = null;
     let closeError = null;
 
@@ -83,6 +83,7 @@ export const openChannel = (link) => {
         });
 
     const close = () => {
+        signal?.removeEventListener('abort', close);
         handleLinkError(new AppError(RingErrorCode.UNREACHABLE, 'Connection was closed'));
         return link.disconnect();
     };
@@ -95,6 +96,11 @@ export const openChannel = (link) => {
                 onError: handleLinkError,
             }),
         );
+
+    signal?.addEventListener('abort', close);
+    if (signal?.aborted) {
+        close();
+    }
 
     return { sendCommand, writeRequest, close };
 };

@@ -77,9 +77,9 @@ const measureHeartRate = async (channel) => {
 /** @returns {import('../ringTransport').RingTransport} */
 export const createColmiTransport = ({ bluetooth, clock }) => {
     /** Connects and runs `initialize`. The link is closed if any step fails. */
-    const connectToRing = async (deviceId, initialize) => {
+    const connectToRing = async ({ deviceId, signal }, initialize) => {
         const link = await bluetooth.connectToDevice(deviceId);
-        const channel = openChannel(link);
+        const channel = openChannel(link, signal);
         try {
             if (!link.serviceUuids.includes(COMMAND_SERVICE.uuid)) {
                 throw new AppError(
@@ -98,7 +98,7 @@ export const createColmiTransport = ({ bluetooth, clock }) => {
     };
 
     const pairRing = (deviceId, previousDriverState) =>
-        connectToRing(deviceId, async ({ link, channel, status }) => {
+        connectToRing({ deviceId }, async ({ link, channel, status }) => {
             const clockPeriods =
                 previousDriverState?.clockPeriods ?? createClockPeriods(clock.getUtcOffset());
             const wallTime = getWallTime(clockPeriods, clock.getTime());
@@ -115,8 +115,8 @@ export const createColmiTransport = ({ bluetooth, clock }) => {
             return { ...status, driverState };
         });
 
-    const openConnection = ({ deviceId, driverState }) =>
-        connectToRing(deviceId, async ({ channel, status }) => {
+    const openConnection = ({ deviceId, driverState }, signal) =>
+        connectToRing({ deviceId, signal }, async ({ channel, status }) => {
             await enableLogging(channel, driverState);
             return {
                 ...createHistoryReader({ channel, clock, driverState }),
