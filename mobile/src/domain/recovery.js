@@ -1,5 +1,11 @@
 import { addDays } from '../utils/dates';
-import { clampValue, computeMean, computeSum, roundToDecimals } from '../utils/math';
+import {
+    clampValue,
+    computeMean,
+    computeSum,
+    roundPreservingSum,
+    roundToDecimals,
+} from '../utils/math';
 
 export const BASELINE_DAYS = 14;
 export const CALIBRATION_NIGHTS = 3;
@@ -30,21 +36,6 @@ export const summarizeNightHeart = (samples) => {
 /** A missing value or baseline counts as no change. */
 const computeChangePct = (value, baseline) =>
     value && baseline ? (100 * (value - baseline)) / baseline : 0;
-
-/** Rounds by largest remainder, so that the rounded points add up to the rounded total. */
-const roundPoints = (exactPoints) => {
-    const entries = Object.entries(exactPoints)
-        .map(([input, value]) => ({
-            input,
-            floor: Math.floor(value),
-            remainder: value - Math.floor(value),
-        }))
-        .sort((first, second) => second.remainder - first.remainder);
-    const roundUpCount = Math.round(computeSum(entries.map(({ remainder }) => remainder)));
-    return Object.fromEntries(
-        entries.map(({ input, floor }, index) => [input, floor + (index < roundUpCount ? 1 : 0)]),
-    );
-};
 
 const getAdvice = (score, isRestingHrElevated) => {
     if (isRestingHrElevated || score < AS_PLANNED_SCORE) {
@@ -78,7 +69,7 @@ const scoreNight = ({ sleepMinutes, hrvMs, restingHr }, baselineNights) => {
     };
     const hrvChangePct = computeChangePct(hrvMs, baseline.hrvMs);
     const restingHrChangePct = computeChangePct(restingHr, baseline.restingHr);
-    const points = roundPoints({
+    const points = roundPreservingSum({
         sleep: 50 * (Math.min(sleepMinutes / SLEEP_TARGET_MINUTES, 1) - 0.5),
         hrv: hrvChangePct / 2,
         restingHr: -restingHrChangePct / 2,

@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY, getMinuteOfDay } from '../utils/dates';
-import { computeMean, computeSum, isInRange } from '../utils/math';
+import { computeMean, computeSum, isInRange, roundPreservingSum } from '../utils/math';
 import { getDurationMinutes, getNightWindows } from './sleep';
 
 export const SLEEP_STAGES = ['awake', 'rem', 'light', 'deep'];
@@ -38,11 +38,18 @@ const mergeAdjacentSegments = (segments) => {
 
 const sumStageMinutes = (stages) => {
     const totalMinutes = computeSum(stages.map(getDurationMinutes));
-    return SLEEP_STAGES.map((stage) => {
-        const segments = stages.filter((segment) => segment.stage === stage);
-        const minutes = computeSum(segments.map(getDurationMinutes));
-        return { stage, minutes, sharePct: Math.round((100 * minutes) / totalMinutes) };
-    });
+    const sumMinutes = (stage) =>
+        computeSum(stages.filter((segment) => segment.stage === stage).map(getDurationMinutes));
+    const shares = roundPreservingSum(
+        Object.fromEntries(
+            SLEEP_STAGES.map((stage) => [stage, (100 * sumMinutes(stage)) / totalMinutes]),
+        ),
+    );
+    return SLEEP_STAGES.map((stage) => ({
+        stage,
+        minutes: sumMinutes(stage),
+        sharePct: shares[stage],
+    }));
 };
 
 /** Combines the sessions of one date into its night. Returns null if it has only naps, or none. */
