@@ -26,6 +26,7 @@ TEMPLATE_RECIPE_IDS = {
         "creamy-millet-with-raspberries",
     ),
     Slot.LUNCH: (
+        "green-pea-and-basil-soup",
         "chicken-and-quinoa-salad",
         "lentil-and-roast-squash-salad",
         "lemon-tuna-pasta",
@@ -37,6 +38,9 @@ TEMPLATE_RECIPE_IDS = {
         "mujaddara-with-cucumber-salad",
     ),
     Slot.DINNER: (
+        "aubergine-and-lupini-stew",
+        "lemon-tofu-with-warm-lentils",
+        "roast-cauliflower-with-lentils-and-tahini",
         "baked-salmon-with-potatoes-and-asparagus",
         "red-lentil-and-coconut-dal",
         "lemon-chicken-traybake",

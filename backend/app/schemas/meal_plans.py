@@ -127,7 +127,7 @@ class EmptySlot(Schema):
 class MealPlanResponse(Schema):
     days: list[MealPlanDay] = Field(description="Seven days, Monday first")
     empty_slots: list[EmptySlot] = Field(description="Slots that have no meal on any day")
-    unmatched_allergies: list[str] = Field(description="Entries that exclude no recipe")
+    unmatched_allergies: list[str] = Field(description="Entries or words that exclude no recipe")
 
 
 class MealAlternativesResponse(Schema):

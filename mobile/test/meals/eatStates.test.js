@@ -103,7 +103,7 @@ test('allergies that leave no recipe get an explanation', async () => {
 
 test('a slot without a safe recipe stays empty, and the missing kcal are shown', async () => {
     const context = await createPremiumContext({
-        profile: { dietPref: 'vegan', allergies: ['beans', 'lentils', 'soy'] },
+        profile: { dietPref: 'vegan', allergies: ['beans', 'lentils', 'peas', 'lupin', 'soy'] },
     });
     await applyTemplatePlan(context, WEEK_START);
 

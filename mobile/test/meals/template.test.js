@@ -72,7 +72,10 @@ test('consecutive weeks differ', () => {
 test('empty slots enlarge the other meals by about a fifth at most', () => {
     const [normalBreakfast] = filterBySlot(buildDays({})[0].meals, 'breakfast');
 
-    const [{ meals }] = buildDays({ diet: 'vegan', allergies: ['beans', 'lentils', 'soy'] });
+    const [{ meals }] = buildDays({
+        diet: 'vegan',
+        allergies: ['beans', 'lentils', 'peas', 'lupin', 'soy'],
+    });
 
     expect(meals.map((meal) => meal.slot)).toEqual(['snack', 'breakfast']);
     expect(meals[1].kcal / normalBreakfast.kcal).toBeLessThan(1.3);
