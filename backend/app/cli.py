@@ -137,11 +137,13 @@ def list_reports() -> None:
 
 @cli.command()
 def show_report(report_id: UUID) -> None:
-    """Show a report with the latest messages between its two accounts."""
+    """Show a report with the request notes and latest messages between its two accounts."""
 
     async def run(session: AsyncSession) -> str:
         report = await moderation.load_report(session, report_id=report_id)
-        entries = [
+        notes = await moderation.load_report_notes(session, report=report)
+        entries = [format_fields(note=note) for note in notes]
+        entries += [
             format_fields(
                 sender="reporter" if message.sender_id == report.reporter_id else "reported",
                 sent=message.sent_at.isoformat(timespec="minutes"),

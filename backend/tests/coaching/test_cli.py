@@ -85,6 +85,14 @@ async def test_report_shows_escaped_messages(run_command, member, trainer, conne
     assert get_field(await run_command("show-report", report_id), "body") == r"Buy\x1b[2J\nnow"
 
 
+async def test_report_shows_the_note_of_a_request(run_command, member, trainer):
+    await member.request_coaching(trainer, note="Buy now")
+    await trainer.report_user(member)
+    report_id = get_field(await run_command("list-reports"), "report")
+
+    assert get_field(await run_command("show-report", report_id), "note") == "Buy now"
+
+
 async def test_resolved_report_leaves_the_list(run_command, member, trainer):
     await member.report_user(trainer)
 

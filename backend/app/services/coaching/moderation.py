@@ -99,6 +99,16 @@ async def load_report_messages(session: AsyncSession, *, report: Report) -> Sequ
     return messages.all()[::-1]
 
 
+async def load_report_notes(session: AsyncSession, *, report: Report) -> Sequence[str]:
+    """Returns the notes of the coaching requests between the report's two accounts."""
+    notes = await session.scalars(
+        select(Connection.note)
+        .where(has_party(report.reporter_id), has_party(report.reported_id), Connection.note != "")
+        .order_by(Connection.created_at)
+    )
+    return notes.all()
+
+
 async def resolve_report(session: AsyncSession, *, report_id: UUID) -> None:
     report = await load_report(session, report_id=report_id)
     report.resolved_at = datetime.now(UTC)
