@@ -9,7 +9,7 @@ import {
     updateDay,
     updateExercise,
 } from '../../src/domain/programmes/programmeEdits';
-import { MAX_EXERCISE_COUNT } from '../../src/domain/programmes/programmeValidation';
+import { MAX_EXERCISE_COUNT } from '../../src/domain/training/programme';
 import { createDefaultTarget, listSubstitutes } from '../../src/domain/training/exercises';
 import { useSheet } from '../../src/hooks/useSheet';
 import Banner from '../Banner';

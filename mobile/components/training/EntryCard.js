@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_SETS, addSet } from '../../src/domain/training/draftEdits';
+import { addSet } from '../../src/domain/training/draftEdits';
+import { SETS_RANGE } from '../../src/domain/training/programme';
 import { getAmountUnit } from '../../src/domain/training/setInput';
 import { toKilograms } from '../../src/domain/units';
 import { useWorkoutEditor } from '../../src/hooks/useWorkoutEditor';
@@ -92,7 +93,7 @@ const EntryCard = ({ entry, units, onInfoPress, onMenuPress, onRemoveSet }) => {
                     isSmall
                     icon="plus"
                     title={t('training.entry.addSet')}
-                    isDisabled={setIds.length >= MAX_SETS}
+                    isDisabled={setIds.length >= SETS_RANGE.max}
                     onPress={() => updateDraft((draft) => addSet(draft, id))}
                     style={styles.action}
                 />

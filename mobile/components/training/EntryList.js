@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { listEntrySets } from '../../src/domain/training/draft';
 import {
-    MAX_ENTRIES,
     addEntry,
     removeEntry,
     removeSet,
-    replaceEntries,
+    restoreEntry,
 } from '../../src/domain/training/draftEdits';
+import { MAX_EXERCISE_COUNT } from '../../src/domain/training/programme';
 import { useUnits } from '../../src/hooks/useSettings';
 import { useSheet } from '../../src/hooks/useSheet';
 import { useToast } from '../../src/hooks/useToast';
@@ -46,23 +46,23 @@ const EntryList = () => {
     const openIndex = entries.findIndex(({ id }) => id === openEntryId);
     const entry = entries[openIndex];
 
-    const offerUndo = (text) =>
+    const offerUndo = (text, entryId) =>
         showToast(text, {
             onUndo: () =>
                 updateDraft((draft) =>
-                    draft.id === draftId ? replaceEntries(draft, entries) : draft,
+                    draft.id === draftId ? restoreEntry(draft, entries, entryId) : draft,
                 ),
         });
 
     const handleRemoveSet = () => {
         if (listEntrySets(store.getState().draft, entry).every(({ isDone }) => isDone)) {
-            offerUndo(t('training.entry.setRemoved'));
+            offerUndo(t('training.entry.setRemoved'), entry.id);
         }
         updateDraft((draft) => removeSet(draft, entry.id));
     };
 
     const handleRemoveEntry = () => {
-        offerUndo(t('training.entry.removed', { name: menuEntry.target.name }));
+        offerUndo(t('training.entry.removed', { name: menuEntry.target.name }), menuEntry.id);
         updateDraft((draft) => removeEntry(draft, menuEntry.id));
     };
 
@@ -98,7 +98,7 @@ const EntryList = () => {
                 isSmall
                 icon="plus"
                 title={t('training.entry.add')}
-                isDisabled={entries.length >= MAX_ENTRIES}
+                isDisabled={entries.length >= MAX_EXERCISE_COUNT}
                 onPress={pickerSheet.open}
             />
             <ExercisePickerSheet

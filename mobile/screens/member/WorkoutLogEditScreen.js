@@ -12,6 +12,7 @@ import EffortFields, { parseEffort } from '../../components/training/EffortField
 import EntryList from '../../components/training/EntryList';
 import UnsavedChangesGuard from '../../components/UnsavedChangesGuard';
 import { createDraftFromLog, createPastDraft } from '../../src/domain/training/draft';
+import { MAX_TITLE_LENGTH } from '../../src/domain/training/programme';
 import { useAppContext } from '../../src/hooks/useAppContext';
 import { useUnits } from '../../src/hooks/useSettings';
 import { useToast } from '../../src/hooks/useToast';
@@ -23,8 +24,6 @@ import {
 } from '../../src/hooks/useWorkoutEditor';
 import { saveLogDraft } from '../../src/services/training/history';
 import { formatDate } from '../../src/utils/format';
-
-const MAX_TITLE_LENGTH = 80;
 
 /** Edits `route.params.log`, or without one adds a workout on `route.params.date`. */
 const WorkoutLogEditScreen = ({ navigation, route }) => {

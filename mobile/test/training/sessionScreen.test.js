@@ -195,6 +195,30 @@ test('removing an exercise can be undone', async () => {
     );
 });
 
+test('undoing a removal keeps a set that was added since', async () => {
+    await openSession();
+    await pressControl('Options for Back squat');
+    await pressControl('Remove exercise');
+    await screen.findByRole('button', { name: 'About Plank' });
+    await pressControl('Add set');
+    await completeSet(3);
+
+    await pressControl('Undo');
+
+    expect(screen.getByRole('checkbox', { name: 'Set 3 done' })).toBeChecked();
+});
+
+test('removing a completed set can be undone', async () => {
+    await openSession({ exercises: [PLANK] });
+    await completeSet(1);
+    await completeSet(2);
+    await pressControl('Remove set');
+
+    await pressControl('Undo');
+
+    expect(screen.getByRole('checkbox', { name: 'Set 2 done' })).toBeChecked();
+});
+
 test('switching to pounds and back leaves the weight unchanged', async () => {
     await openSession();
 

@@ -3,6 +3,7 @@
 import { isInRange } from '../../utils/math';
 import { countCodePoints, normalizeText } from '../../utils/text';
 import { MAX_PAYLOAD_BYTES, countPayloadBytes } from '../messages';
+import { MAX_EXERCISE_COUNT, MAX_TITLE_LENGTH, SETS_RANGE } from '../training/programme';
 import { AMOUNT_RANGES, isAmountValid } from '../training/setInput';
 import { convertDraftToPayload, convertDraftToTarget, listScheduledDays } from './programmeDraft';
 
@@ -13,11 +14,8 @@ import { convertDraftToPayload, convertDraftToTarget, listScheduledDays } from '
  */
 
 export const WEEKS_RANGE = { min: 1, max: 12 };
-export const MAX_EXERCISE_COUNT = 30;
 
-const SETS_RANGE = { min: 1, max: 50 };
 const REST_SECONDS_RANGE = { min: 0, max: 3600 };
-const MAX_TITLE_LENGTH = 80;
 const BYTES_PER_KILOBYTE = 1024;
 
 const findTitleViolation = (title, emptyCode) => {

@@ -2,10 +2,6 @@ import { v4 as createUuid } from 'uuid';
 
 import { findEntry, findEntryOfSet, indexSets, listEntrySets, listSets } from './draft';
 
-/** The limits of the server's programme payload. */
-export const MAX_SETS = 50;
-export const MAX_ENTRIES = 30;
-
 export const updateSet = (draft, setId, changes) => ({
     ...draft,
     sets: { ...draft.sets, [setId]: { ...draft.sets[setId], ...changes } },
@@ -31,8 +27,8 @@ export const markAllSetsDone = (draft) =>
         .filter(({ isDone }) => !isDone)
         .reduce((result, { id }) => updateSet(result, id, { isDone: true }), draft);
 
-/** Removed sets stay in `draft.sets`, so passing the earlier `entries` undoes a removal. */
-export const replaceEntries = (draft, entries, newSets = []) => {
+/** Removed sets stay in `draft.sets`, for `restoreEntry`. */
+const replaceEntries = (draft, entries, newSets = []) => {
     const updatedDraft = { ...draft, entries, sets: { ...draft.sets, ...indexSets(newSets) } };
     const { timer, openEntryId } = draft;
     return {
@@ -78,6 +74,16 @@ export const addEntry = (draft, { entry, sets }) =>
     openEntry(replaceEntries(draft, [...draft.entries, entry], sets), entry.id);
 
 export const removeEntry = (draft, entryId) => replaceEntry(draft, entryId, []);
+
+/** Undoes the removal of an entry or of one of its sets, and keeps whatever was added since. */
+export const restoreEntry = (draft, previousEntries, entryId) => {
+    const index = previousEntries.findIndex(({ id }) => id === entryId);
+    const entry = findEntry(draft, entryId) ?? previousEntries[index];
+    const setIds = [...new Set([...previousEntries[index].setIds, ...entry.setIds])];
+    const entries = draft.entries.filter(({ id }) => id !== entryId);
+    entries.splice(index, 0, { ...entry, setIds });
+    return replaceEntries(draft, entries);
+};
 
 /** Completed sets stay with the exercise that they were done with. */
 export const swapEntry = (draft, entryId, { entry, sets }) => {

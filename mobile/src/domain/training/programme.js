@@ -2,12 +2,17 @@ import { computeSum } from '../../utils/math';
 
 /**
  * The server's programme payload with an `id`. A bundled programme also has `description`,
- * `setting`, `level`, `icon`, `premium` and `lighterWeeks`.
+ * `setting`, `level`, `icon` and `premium`.
  *
  * @typedef {import('../../api/schema').ProgrammePayload & {id: string}} Programme
  */
 
 export const DAYS_PER_WEEK = 7;
+
+/** The limits of the server's programme payload. */
+export const SETS_RANGE = { min: 1, max: 50 };
+export const MAX_EXERCISE_COUNT = 30;
+export const MAX_TITLE_LENGTH = 80;
 
 const SECONDS_PER_REP = 4;
 const EXERCISE_SETUP_SECONDS = 60;
