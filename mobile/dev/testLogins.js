@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import { getProfile } from '../src/database/profile';
+import { listTrainerProgrammes } from '../src/database/trainerProgrammes';
 import { openAccountDatabase } from '../src/services/accountDatabase';
 import { completeOnboarding } from '../src/services/profile';
 import { pairRing } from '../src/services/ringPairing';
@@ -12,6 +13,7 @@ import {
 } from '../src/services/session';
 import { seedSampleHistory } from './sampleData';
 import { createSampleProfile } from './sampleData/profile';
+import { seedTrainerProgrammes } from './sampleData/trainerProgrammes';
 
 /** The server's dev entry seeds the same addresses. A login without one gets a new account. */
 export const TEST_LOGINS = [
@@ -33,8 +35,25 @@ export const TEST_LOGINS = [
         hasProfile: true,
         hasHistory: true,
     },
-    { label: 'Trainer', email: 'maya@example.com', displayName: 'Maya Okafor', role: 'trainer' },
+    {
+        label: 'Trainer',
+        email: 'maya@example.com',
+        displayName: 'Maya Okafor',
+        role: 'trainer',
+        hasProgrammes: true,
+    },
 ];
+
+const seedMember = async (context, login, simulatedRing) => {
+    const profile = { ...createSampleProfile(context.adapters.clock), ...login.profile };
+    await completeOnboarding(context, { profile, units: login.units ?? 'metric' });
+    if (login.hasHistory) {
+        await seedSampleHistory(context, login);
+    }
+    if (login.hasHistory && simulatedRing) {
+        await pairRing(context, simulatedRing);
+    }
+};
 
 const seedAccount = async (appContext, session, login, simulatedRing) => {
     const { id: accountId, role } = session.account;
@@ -46,15 +65,11 @@ const seedAccount = async (appContext, session, login, simulatedRing) => {
         database,
         api: createSessionApi(appContext, session),
     };
-    if (!(await getProfile(database))) {
-        const profile = { ...createSampleProfile(context.adapters.clock), ...login.profile };
-        await completeOnboarding(context, { profile, units: login.units ?? 'metric' });
-        if (login.hasHistory) {
-            await seedSampleHistory(context, login);
-        }
-        if (login.hasHistory && simulatedRing) {
-            await pairRing(context, simulatedRing);
-        }
+    if (login.hasProfile && !(await getProfile(database))) {
+        await seedMember(context, login, simulatedRing);
+    }
+    if (login.hasProgrammes && (await listTrainerProgrammes(database)).length === 0) {
+        await seedTrainerProgrammes(context);
     }
     database.close();
 };
@@ -75,7 +90,7 @@ export const signInWithTestLogin = async (context, login, simulatedRing) => {
     });
     await restoreSession(context);
     await closeSession(context);
-    if (login.hasProfile) {
+    if (login.hasProfile || login.hasProgrammes) {
         await seedAccount(context, session, login, simulatedRing);
     }
     await openSession(context, session);

@@ -50,13 +50,13 @@ const FIRST_WEIGHTS_KG = {
 /** `baselines` holds the latest performance of each exercise, and is updated. */
 const createSampleLog = (enrollment, { baselines, random, utcOffset }) => {
     const workout = getCurrentWorkout(enrollment);
-    const isEasy = isLighterWeek(enrollment.programme, getWeekNumber(workout.dayIndex));
-    const rpe = isEasy ? random.drawInteger(5, 6) : random.drawInteger(6, 9);
+    const isLighter = isLighterWeek(enrollment.programme, getWeekNumber(workout.dayIndex));
+    const rpe = isLighter ? random.drawInteger(5, 6) : random.drawInteger(6, 9);
     const exercises = workout.exercises.map(({ exerciseId, name, sets, reps, seconds }) => {
         const baseline = baselines.get(exerciseId);
         const lastWeightKg = baseline?.sets[0].weightKg ?? FIRST_WEIGHTS_KG[exerciseId];
         const weightKg =
-            lastWeightKg && lastWeightKg + (isEasy ? 0 : proposeIncrease(baseline, 'metric'));
+            lastWeightKg && lastWeightKg + (isLighter ? 0 : proposeIncrease(baseline, 'metric'));
         const missedRepCount = rpe >= 8 ? Math.max(0, random.drawInteger(-2, 2)) : 0;
         const exercise = {
             exerciseId,
