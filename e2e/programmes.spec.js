@@ -28,6 +28,9 @@ test('a trainer builds a programme from blank, restarts the app and reuses it', 
     await trainer.pressControl('Options for week 1');
     await trainer.pressControl(/^Copy to weeks 2–4/);
     await expect(trainer.getControl('Week 4, day 1, Legs and core')).toBeVisible();
+    await trainer.pressControl('Options for week 2');
+    await trainer.pressControl(/^Mark as a lighter week/);
+    await expect(trainer.getText('Week 2 is a lighter week')).toBeVisible();
     await sendOpenProgramme(trainer, 'Start on Monday.');
 
     await trainer.launch();
@@ -51,6 +54,7 @@ test('a trainer builds a programme from blank, restarts the app and reuses it', 
     await member.pressControl('View programme Summer block, 4 weeks · 4 workouts');
     await member.pressControl('Next week');
     await expect(member.getText('5 × 6 · rest 1:30')).toBeVisible();
+    await expect(member.getText('Lighter week.')).toBeVisible();
 });
 
 test('a free member starts an adapted programme and goes lighter offline', async ({ openApp }) => {
@@ -78,4 +82,14 @@ test('a programme shortened to fit the size limit reaches an open chat', async (
     await expect(
         member.getControl('View programme Every day, 11 weeks · 77 workouts'),
     ).toBeVisible();
+});
+
+test('the Trainer test login has saved programmes', async ({ app }) => {
+    await app.pressControl('Dev panel');
+    await app.pressControl('Trainer');
+    await app.pressControl('Dev panel');
+
+    await app.openTab('Programmes');
+
+    await expect(app.getControl(/^Spring strength block/)).toBeVisible();
 });

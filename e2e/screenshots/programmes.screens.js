@@ -88,6 +88,8 @@ test('Sending and starting a programme', async ({ openApp }) => {
 
     await trainer.pressControl(/^Spring strength block/);
     await captureScreen(trainer, 'programmes/builder');
+    await trainer.getControl('Options for week 4').scrollIntoViewIfNeeded();
+    await captureScreen(trainer, 'programmes/builder-lighter-week');
     await trainer.pressControl('Send to a client');
     await captureScreen(trainer, 'programmes/send-clients');
     await trainer.setDeviceState({ isOnline: false });

@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { listWeekDayIndexes } from '../../src/domain/programmes/programmeEdits';
-import { findDay, listWeekDays } from '../../src/domain/training/programme';
+import { findDay, isLighterWeek, listWeekDays } from '../../src/domain/training/programme';
 import { sizes } from '../../src/theme/tokens';
 import { formatLocatedViolation } from '../../src/utils/programmeText';
 import { joinDetails } from '../../src/utils/trainingText';
 import AppText from '../AppText';
+import Badge from '../Badge';
 import Card from '../Card';
 import FieldError from '../FieldError';
 import IconButton from '../IconButton';
@@ -16,6 +17,7 @@ import DayCell from './DayCell';
 const WeekCard = ({ draft, number, violations, onDayPress, onOptionsPress }) => {
     const { t } = useTranslation();
     const days = listWeekDays(draft, number);
+    const isLighter = isLighterWeek(draft, number);
     const dayIndexes = listWeekDayIndexes(number);
     const weekViolations = violations.filter(({ dayIndex }) => dayIndexes.includes(dayIndex));
 
@@ -23,15 +25,20 @@ const WeekCard = ({ draft, number, violations, onDayPress, onOptionsPress }) => 
         <Card style={styles.card}>
             <View style={styles.header}>
                 <View style={styles.titles}>
-                    <AppText role="heading" variant="row">
-                        {t('training.week', { number })}
-                    </AppText>
+                    <View style={styles.heading}>
+                        <AppText role="heading" variant="row">
+                            {t('training.week', { number })}
+                        </AppText>
+                        {isLighter && (
+                            <Badge icon="feather" color="info" text={t('training.lighter')} />
+                        )}
+                    </View>
                     <AppText variant="detail" color="textMedium" numberOfLines={2}>
                         {joinDetails(...days.map(({ title }) => title.trim())) ||
                             t('programmeBuilder.workouts', { count: days.length })}
                     </AppText>
                 </View>
-                {days.length > 0 && (
+                {(days.length > 0 || isLighter) && (
                     <IconButton
                         icon="dots-horizontal"
                         color="textMedium"
@@ -62,6 +69,7 @@ const styles = StyleSheet.create({
     card: { gap: 8, paddingHorizontal: 10, paddingTop: 8, paddingBottom: 12 },
     header: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
     titles: { flex: 1, paddingLeft: 4 },
+    heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
     days: { flexDirection: 'row' },
 });
 

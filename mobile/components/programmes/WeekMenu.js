@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { clearWeeks, copyWeek } from '../../src/domain/programmes/programmeEdits';
+import { clearWeek, copyWeek, setLighterWeek } from '../../src/domain/programmes/programmeEdits';
+import { isLighterWeek } from '../../src/domain/training/programme';
 import OptionSheet from '../OptionSheet';
 
 const WeekMenu = ({ editor, number, ...sheetProps }) => {
     const { t } = useTranslation();
     const { weeks } = editor.draft;
     const first = number + 1;
+    const isLighter = isLighterWeek(editor.draft, number);
+    const markKey = isLighter ? 'markNormal' : 'markLighter';
 
     const createCopyOption = (labelKey, icon, last) => ({
         value: { editDraft: (draft) => copyWeek(draft, number, last), toastKey: 'copied' },
@@ -18,7 +21,16 @@ const WeekMenu = ({ editor, number, ...sheetProps }) => {
         first < weeks && createCopyOption('copyToFollowing', 'calendar-multiple', weeks),
         first <= weeks && createCopyOption('copyToNext', 'content-copy', first),
         {
-            value: { editDraft: (draft) => clearWeeks(draft, number, number), toastKey: 'cleared' },
+            value: {
+                editDraft: (draft) => setLighterWeek(draft, number, !isLighter),
+                toastKey: `${markKey}.done`,
+            },
+            icon: isLighter ? 'trending-up' : 'feather',
+            label: t(`programmeBuilder.week.${markKey}.action`),
+            description: t(`programmeBuilder.week.${markKey}.text`),
+        },
+        {
+            value: { editDraft: (draft) => clearWeek(draft, number), toastKey: 'cleared' },
             icon: 'trash-can-outline',
             label: t('programmeBuilder.week.clear'),
             isDestructive: true,

@@ -12,16 +12,20 @@ export const listTrainerProgrammes = (executor) =>
 export const getTrainerProgramme = async (executor, programmeId) => {
     const row = await selectRow(
         executor,
-        'SELECT id, title, goal, weeks, updatedAt, days FROM trainer_programmes WHERE id = ?',
+        `SELECT id, title, goal, weeks, lighterWeeks, updatedAt, days
+         FROM trainer_programmes WHERE id = ?`,
         [programmeId],
     );
-    return row && { ...row, days: JSON.parse(row.days) };
+    return (
+        row && { ...row, lighterWeeks: JSON.parse(row.lighterWeeks), days: JSON.parse(row.days) }
+    );
 };
 
 export const upsertTrainerProgramme = (transaction, draft) =>
     upsertRows(transaction, 'trainer_programmes', [
         {
             ...draft,
+            lighterWeeks: JSON.stringify(draft.lighterWeeks),
             workoutCount: listScheduledDays(draft).length,
             days: JSON.stringify(draft.days),
         },

@@ -62,7 +62,7 @@ describe('a new programme', () => {
             exercises: [SQUAT],
         }));
         expect(await listSavedPayloads(context)).toEqual([
-            { title: 'Base', goal: 'endurance', weeks: 3, days },
+            { title: 'Base', goal: 'endurance', weeks: 3, lighterWeeks: [], days },
         ]);
     });
 
@@ -92,6 +92,22 @@ describe('a new programme', () => {
 
         expect(screen.getByText('Plan at least one workout first')).toBeOnTheScreen();
     });
+});
+
+test.each([
+    ['Mark as a lighter week', [], [3]],
+    ['Mark as a normal week', [3], []],
+])('"%s" changes the badge and the saved programme', async (label, lighterWeeks, expectedWeeks) => {
+    const context = await renderBuilder({ ...PROGRAMME, lighterWeeks });
+
+    await pressControl('Options for week 3');
+    await pressControl(new RegExp(`^${label}`));
+    await screen.findByText(/^Week 3 is a/);
+
+    expect(screen.queryAllByText('Lighter')).toHaveLength(expectedWeeks.length);
+    expect(await listSavedPayloads(context)).toEqual([
+        { ...PROGRAMME, lighterWeeks: expectedWeeks },
+    ]);
 });
 
 describe('typed input', () => {

@@ -4,7 +4,7 @@ import {
     createProgrammeDraft,
 } from '../../src/domain/programmes/programmeDraft';
 import {
-    clearWeeks,
+    clearWeek,
     copyDay,
     copyWeek,
     substituteExercise,
@@ -43,7 +43,7 @@ test.each([
         swapDays(DRAFT, 0, 16),
         { 0: LAST_TITLE, 16: FIRST_TITLE },
     ],
-    ['clearing a week keeps the others', clearWeeks(DRAFT, 1, 1), { 16: LAST_TITLE }],
+    ['clearing a week keeps the others', clearWeek(DRAFT, 1), { 16: LAST_TITLE }],
     [
         'a day without title and exercises is a rest day',
         updateDay(DRAFT, 0, { title: '', exercises: [] }),
@@ -56,6 +56,22 @@ test.each([
     ],
 ])('%s', (_name, draft, expectedTitles) => {
     expect(getTitlesByDayIndex(draft)).toEqual(expectedTitles);
+});
+
+test.each([
+    ['copying a lighter week marks its targets', [1], (draft) => copyWeek(draft, 1, 2), [1, 2]],
+    ['copying a normal week unmarks its targets', [2, 3], (draft) => copyWeek(draft, 1, 2), [3]],
+    ['clearing a lighter week unmarks it', [1, 3], (draft) => clearWeek(draft, 1), [3]],
+    [
+        'a lighter week after the last week is not sent',
+        [1, 3],
+        (draft) => ({ ...draft, weeks: 2 }),
+        [1],
+    ],
+])('%s', (_name, lighterWeeks, editDraft, expectedWeeks) => {
+    const payload = convertDraftToPayload(editDraft({ ...DRAFT, lighterWeeks }));
+
+    expect(payload.lighterWeeks).toEqual(expectedWeeks);
 });
 
 test.each([

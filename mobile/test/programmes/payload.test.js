@@ -51,6 +51,10 @@ describe.each(PROGRAMMES)('the bundled programme $title', (programme) => {
     test('keeps every workout through the conversion', () => {
         expect(convertDraftToPayload(draft).days).toEqual(programme.days);
     });
+
+    test('keeps its lighter weeks through the conversion', () => {
+        expect(convertDraftToPayload(draft).lighterWeeks).toEqual(programme.lighterWeeks);
+    });
 });
 
 test("openapi.json accepts each library exercise's default target", () => {

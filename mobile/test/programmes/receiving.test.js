@@ -4,6 +4,7 @@ import { seedLowRecovery } from '../../dev/sampleData/recoveryNights';
 import { createConversation, renderMemberChat } from '../support/chat';
 import { restartApp } from '../support/context';
 import { pressControl, renderApp, runInAct, setDeviceState } from '../support/renderApp';
+import { saveSquatLog } from '../training/fixtures';
 import { PLANK, PROGRAMME, SQUAT } from './support';
 
 // The server's responses have null in the unused one of `reps` and `seconds`.
@@ -106,4 +107,15 @@ test('a revised programme with the same title is a separate one', async () => {
     await pressControl('Start programme');
 
     expect(screen.getByText('Pause Spring block?')).toBeOnTheScreen();
+});
+
+test("a lighter week of a trainer's programme proposes no load increase", async () => {
+    await runInAct(() => saveSquatLog(conversation.context, { weightKg: 60, rpe: 7 }));
+    await runInAct(() => receiveProgramme({ title: 'Deload', lighterWeeks: [1] }));
+    await pressControl(/^View programme Deload/);
+    await pressControl('Start programme');
+
+    await pressControl('As planned');
+
+    expect(await screen.findByLabelText('Set 1 weight')).toHaveDisplayValue('60');
 });

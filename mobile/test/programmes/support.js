@@ -19,6 +19,7 @@ export const PROGRAMME = {
     title: 'Spring block',
     goal: 'build_strength',
     weeks: 3,
+    lighterWeeks: [],
     days: [
         { dayIndex: 0, title: 'Legs and core', exercises: [SQUAT, PLANK] },
         { dayIndex: 16, title: 'Final test', exercises: [SQUAT] },

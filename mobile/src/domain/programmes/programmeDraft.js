@@ -12,6 +12,7 @@ import { getAmountUnit, parseAmount, toAmount } from '../training/setInput';
  * @property {string} title
  * @property {import('../../api/schema').Goal} goal
  * @property {number} weeks
+ * @property {number[]} lighterWeeks
  * @property {{dayIndex: number, title: string, exercises: DraftExercise[]}[]} days
  *
  * @typedef {object} DraftExercise
@@ -52,11 +53,12 @@ export const convertDraftToTarget = ({ exerciseId, name, setsText, restText, ...
 };
 
 /** @returns {ProgrammeDraft} */
-export const createProgrammeDraft = (id, { title, goal, weeks, days }) => ({
+export const createProgrammeDraft = (id, { title, goal, weeks, lighterWeeks = [], days }) => ({
     id,
     title,
     goal,
     weeks,
+    lighterWeeks,
     days: days.map((day) => ({ ...day, exercises: day.exercises.map(convertTargetToDraft) })),
 });
 
@@ -68,6 +70,7 @@ export const convertDraftToPayload = (draft) => ({
     title: normalizeText(draft.title),
     goal: draft.goal,
     weeks: draft.weeks,
+    lighterWeeks: draft.lighterWeeks.filter((weekNumber) => weekNumber <= draft.weeks),
     days: listScheduledDays(draft).map(({ dayIndex, title, exercises }) => ({
         dayIndex,
         title: normalizeText(title),

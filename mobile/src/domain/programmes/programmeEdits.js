@@ -1,5 +1,11 @@
 import { createDefaultTarget, createSubstituteTarget } from '../training/exercises';
-import { DAYS_PER_WEEK, findDay, getWeekNumber, listWeekDays } from '../training/programme';
+import {
+    DAYS_PER_WEEK,
+    findDay,
+    getWeekNumber,
+    isLighterWeek,
+    listWeekDays,
+} from '../training/programme';
 import { convertDraftToTarget, convertTargetToDraft } from './programmeDraft';
 import { listExerciseViolations } from './programmeValidation';
 
@@ -28,26 +34,33 @@ export const copyDay = (draft, sourceIndex, targetIndex) =>
 export const swapDays = (draft, firstIndex, secondIndex) =>
     updateDay(copyDay(draft, firstIndex, secondIndex), firstIndex, getDraftDay(draft, secondIndex));
 
-/** The range includes `lastWeekNumber`. */
-export const clearWeeks = (draft, firstWeekNumber, lastWeekNumber) => ({
-    ...draft,
-    days: draft.days.filter(({ dayIndex }) => {
-        const weekNumber = getWeekNumber(dayIndex);
-        return weekNumber < firstWeekNumber || weekNumber > lastWeekNumber;
-    }),
+export const setLighterWeek = (draft, weekNumber, isLighter) => {
+    const otherWeeks = draft.lighterWeeks.filter((number) => number !== weekNumber);
+    return { ...draft, lighterWeeks: isLighter ? [...otherWeeks, weekNumber] : otherWeeks };
+};
+
+export const clearWeek = (draft, weekNumber) => ({
+    ...setLighterWeek(draft, weekNumber, false),
+    days: draft.days.filter(({ dayIndex }) => getWeekNumber(dayIndex) !== weekNumber),
 });
 
-/** Replaces each week after `weekNumber`, up to and including `lastWeekNumber`. */
-export const copyWeek = (draft, weekNumber, lastWeekNumber) => {
-    const copiedDays = listWeekDays(draft, weekNumber).flatMap((day) =>
-        Array.from({ length: lastWeekNumber - weekNumber }, (_, index) => ({
-            ...day,
-            dayIndex: day.dayIndex + (index + 1) * DAYS_PER_WEEK,
-        })),
-    );
-    const { days } = clearWeeks(draft, weekNumber + 1, lastWeekNumber);
-    return { ...draft, days: [...days, ...copiedDays] };
+const replaceWeek = (draft, sourceNumber, targetNumber) => {
+    const copiedDays = listWeekDays(draft, sourceNumber).map((day) => ({
+        ...day,
+        dayIndex: day.dayIndex + (targetNumber - sourceNumber) * DAYS_PER_WEEK,
+    }));
+    return {
+        ...setLighterWeek(draft, targetNumber, isLighterWeek(draft, sourceNumber)),
+        days: [...clearWeek(draft, targetNumber).days, ...copiedDays],
+    };
 };
+
+/** Replaces each week after `weekNumber`, up to and including `lastWeekNumber`. */
+export const copyWeek = (draft, weekNumber, lastWeekNumber) =>
+    Array.from(
+        { length: lastWeekNumber - weekNumber },
+        (_, index) => weekNumber + index + 1,
+    ).reduce((result, targetNumber) => replaceWeek(result, weekNumber, targetNumber), draft);
 
 export const updateExercise = (exercises, exerciseIndex, changes) =>
     exercises.map((exercise, index) =>
