@@ -33,7 +33,12 @@ const EntryMenu = ({ entry, onRemove, ...sheetProps }) => {
     };
 
     const options = [
-        { value: swapSheet.open, icon: 'swap-horizontal', label: t('training.entry.swap') },
+        // A swap replaces only sets that are not done, and a past workout has none.
+        isLive && {
+            value: swapSheet.open,
+            icon: 'swap-horizontal',
+            label: t('training.entry.swap'),
+        },
         isLive && {
             value: restSheet.open,
             icon: 'timer-sand',

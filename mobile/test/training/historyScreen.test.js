@@ -59,6 +59,16 @@ describe('with an edited set', () => {
     });
 });
 
+test('a past workout offers no swap, which would log a set that was not done', async () => {
+    await pressControl(/^Leg day/);
+    await pressControl('Edit');
+
+    await pressControl('Options for Back squat');
+
+    expect(screen.getByText('Remove exercise')).toBeOnTheScreen();
+    expect(screen.queryByText('Swap exercise')).toBeNull();
+});
+
 test('a deleted log loses its sets, and Undo restores them', async () => {
     await pressControl(/^Leg day/);
     await pressControl('Delete workout');
