@@ -7,6 +7,9 @@ import {
     startProgramme,
 } from '../support/training.js';
 
+const scrollToCenter = (control) =>
+    control.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+
 test('Training with history', async ({ app }) => {
     await app.signIn({ isPremium: true, hasHistory: true });
     await app.getText(/Synced/).waitFor();
@@ -57,7 +60,7 @@ test('Training with history', async ({ app }) => {
 
 test('Training without history', async ({ app }) => {
     await app.signIn({ units: 'imperial' });
-    await app.getControl(/Choose a programme/).scrollIntoViewIfNeeded();
+    await scrollToCenter(app.getControl(/Choose a programme/));
     await captureScreen(app, 'training/today-no-programme');
     await app.openTab('Train');
     await captureScreen(app, 'training/train-no-programme');
@@ -81,7 +84,7 @@ test('Training without history', async ({ app }) => {
 test('Programme states', async ({ app }) => {
     await app.signIn();
     await startProgramme(app, SQUAT_PROGRAMME);
-    await app.getControl('Start workout').scrollIntoViewIfNeeded();
+    await scrollToCenter(app.getControl('Start workout'));
     await captureScreen(app, 'training/today-planned');
     await app.openTab('Train');
     await captureScreen(app, 'training/train-planned');
@@ -109,4 +112,12 @@ test('Programme states', async ({ app }) => {
     await finishWorkout(app, 6);
     await app.pressControl('Continue');
     await captureScreen(app, 'training/programme-complete');
+
+    await app.page.evaluate(() =>
+        window.devTools.adapters.notifications.pressNotification({ route: { name: 'Reminders' } }),
+    );
+    await app.pressControl('Workout reminder', 'switch');
+    await app.pressControl(/^Reminder time/);
+    await app.pressControl('30', 'radio');
+    await captureScreen(app, 'training/reminder-time');
 });

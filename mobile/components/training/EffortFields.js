@@ -2,13 +2,15 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DURATION_MIN_RANGE } from '../../src/domain/training/setInput';
+import { DURATION_MIN_RANGE, RPE_RANGE } from '../../src/domain/training/setInput';
 import { isInRange } from '../../src/utils/math';
 import { parseInteger } from '../../src/utils/numberInput';
 import AppText from '../AppText';
 import FieldError from '../FieldError';
 import FormField from '../FormField';
-import TenPointScale from './TenPointScale';
+import NumberGrid from './NumberGrid';
+
+const RPE_VALUES = Array.from({ length: RPE_RANGE.max }, (_, index) => index + 1);
 
 export const parseEffort = ({ rpe, duration }) => ({ rpe, durationMin: parseInteger(duration) });
 
@@ -27,8 +29,10 @@ const EffortFields = ({ control }) => {
     return (
         <>
             <View style={styles.field}>
-                <TenPointScale
+                <NumberGrid
                     label={t('training.effort.label')}
+                    numbers={RPE_VALUES}
+                    columnCount={5}
                     value={field.value}
                     onChange={field.onChange}
                 />

@@ -7,20 +7,15 @@ import { saveSettings } from '../../src/services/settings';
 import { DEFAULT_REMINDER_MINUTE } from '../../src/services/training/reminders';
 import { MINUTE_MS } from '../../src/utils/dates';
 import { formatTime } from '../../src/utils/format';
+import { padTwoDigits } from '../../src/utils/trainingText';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
-import ChipSelector from '../ChipSelector';
 import IconTile from '../IconTile';
 import ListRow from '../ListRow';
+import NumberGrid from './NumberGrid';
 
-const createOptions = (count, step) =>
-    Array.from({ length: count }, (_, index) => ({
-        value: index * step,
-        label: String(index * step).padStart(2, '0'),
-    }));
-
-const HOUR_OPTIONS = createOptions(24, 1);
-const MINUTE_OPTIONS = createOptions(4, 15);
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+const MINUTES = [0, 15, 30, 45];
 
 const WorkoutReminderRow = () => {
     const { t } = useTranslation();
@@ -46,15 +41,19 @@ const WorkoutReminderRow = () => {
                 footer={<Button title={t('common.actions.done')} onPress={sheet.close} />}
                 {...sheet.props}
             >
-                <ChipSelector
+                <NumberGrid
                     label={t('training.reminder.hour')}
-                    options={HOUR_OPTIONS}
+                    numbers={HOURS}
+                    columnCount={6}
+                    formatNumber={padTwoDigits}
                     value={hour}
                     onChange={(value) => saveTime(value, minute)}
                 />
-                <ChipSelector
+                <NumberGrid
                     label={t('training.reminder.minute')}
-                    options={MINUTE_OPTIONS}
+                    numbers={MINUTES}
+                    columnCount={4}
+                    formatNumber={padTwoDigits}
                     value={minute}
                     onChange={(value) => saveTime(hour, value)}
                 />

@@ -3,7 +3,7 @@ import { fromKilograms, getWeightUnit } from '../domain/units';
 import { i18n } from '../i18n';
 import { formatNumber } from './format';
 
-const padTwoDigits = (value) => String(value).padStart(2, '0');
+export const padTwoDigits = (value) => String(value).padStart(2, '0');
 
 export const joinDetails = (...details) => details.filter(Boolean).join(' · ');
 

@@ -1,10 +1,18 @@
+import { screen } from '@testing-library/react-native';
+
 import { setNoticeEnabled } from '../../src/services/notices/notices';
 import { saveSettings } from '../../src/services/settings';
 import { pauseProgramme, startProgramme } from '../../src/services/training/enrollments';
 import { startTrainingTasks } from '../../src/services/training/trainingTasks';
 import { registerCleanup } from '../support/cleanup';
 import { TODAY, createMemberContext } from '../support/context';
-import { createProgramme, listScheduledNotices, logPlannedWorkout } from './fixtures';
+import { pressControl, renderApp, runInAct } from '../support/renderApp';
+import {
+    createEnrolledContext,
+    createProgramme,
+    listScheduledNotices,
+    logPlannedWorkout,
+} from './fixtures';
 
 const startWithTasks = async () => {
     const context = await createMemberContext({ isoTime: `${TODAY}T09:30:00+01:00` });
@@ -40,4 +48,23 @@ test.each([
     expect(await listReminderTimes(context)).toEqual(
         expectedTimes.map((time) => Date.parse(`2027-01-${time}+01:00`)),
     );
+});
+
+test('choosing an hour and a minute in the time sheet reschedules the reminders', async () => {
+    const context = await createEnrolledContext(
+        { dayIndexes: [2] },
+        { isoTime: `${TODAY}T09:30:00+01:00` },
+    );
+    await renderApp(context.adapters);
+    await runInAct(() =>
+        context.adapters.notifications.pressNotification({ route: { name: 'Reminders' } }),
+    );
+    await pressControl('Workout reminder', 'switch');
+    await pressControl(/^Reminder time/);
+
+    await pressControl('07', 'radio');
+    await pressControl('45', 'radio');
+
+    expect(screen.getByText("We'll remind you at 07:45 on training days.")).toBeOnTheScreen();
+    expect(await listReminderTimes(context)).toEqual([Date.parse('2027-01-10T07:45+01:00')]);
 });
