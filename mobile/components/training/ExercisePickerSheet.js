@@ -1,18 +1,19 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCloseThenRun } from '../../src/hooks/useCloseThenRun';
 import BottomSheet from '../BottomSheet';
 import ExerciseBrowser from './ExerciseBrowser';
 
-/** `onSelect` gets a library exercise after the sheet has closed. */
+/**
+ * `onSelect` gets a library exercise after the sheet has closed. At full height, the search field
+ * stays in one position while the results change.
+ */
 const ExercisePickerSheet = ({ suggestions, onSelect, ...sheetProps }) => {
     const { closeThenRun, onHidden } = useCloseThenRun(sheetProps.onClose);
-    // At full height, the search field stays in one position while the results change.
-    const { height: minHeight } = useWindowDimensions();
 
     return (
-        <BottomSheet onHidden={onHidden} {...sheetProps}>
-            <View style={[styles.content, { minHeight }]}>
+        <BottomSheet isFullHeight onHidden={onHidden} {...sheetProps}>
+            <View style={styles.content}>
                 <ExerciseBrowser
                     isPlain
                     suggestions={suggestions}

@@ -69,7 +69,7 @@ const ExerciseTabs = ({ exerciseId, initialTab }) => {
     const TabContent = TAB_CONTENTS[tab];
 
     return (
-        <View style={styles.tabs}>
+        <>
             <SegmentedControl
                 label={t('training.exercise.tabs.label')}
                 options={options}
@@ -77,19 +77,18 @@ const ExerciseTabs = ({ exerciseId, initialTab }) => {
                 onChange={setTab}
             />
             <TabContent exerciseId={exerciseId} />
-        </View>
+        </>
     );
 };
 
 /** Takes the props of `useExerciseSheet`. `initialTab` is 'guide' or 'history'. */
 const ExerciseSheet = ({ exerciseId, name, initialTab = 'guide', ...sheetProps }) => (
-    <BottomSheet title={name} {...sheetProps}>
+    <BottomSheet isFullHeight title={name} {...sheetProps}>
         <ExerciseTabs exerciseId={exerciseId} initialTab={initialTab} />
     </BottomSheet>
 );
 
 const styles = StyleSheet.create({
-    tabs: { gap: 12, minHeight: 480 },
     cue: { flexDirection: 'row', gap: 10 },
     cueText: { flex: 1, marginTop: 2 },
 });

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -6, marginBottom: -6 },
     cell: { width: '50%', padding: 6 },
     tile: { flexGrow: 1, padding: 0, overflow: 'hidden' },
-    cover: { padding: 12, paddingTop: 28, borderRadius: 0 },
+    cover: { padding: 12, paddingTop: 34, borderRadius: 0 },
     badge: {
         position: 'absolute',
         top: 10,
