@@ -86,7 +86,7 @@ async def test_report_shows_escaped_messages(run_command, member, trainer, conne
 
 
 async def test_report_shows_the_note_of_a_request(run_command, member, trainer):
-    await member.request_coaching(trainer, note="Buy now")
+    await member.request_connection(trainer, note="Buy now")
     await trainer.report_user(member)
     report_id = get_field(await run_command("list-reports"), "report")
 
