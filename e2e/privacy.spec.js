@@ -39,6 +39,34 @@ test('export, wipe and restore lead to the same screens', async ({ app }) => {
     await expect.poll(() => readTabs(app)).toEqual(expectedTabs);
 });
 
+test('a kill during a restore leaves the phone as it was', async ({ app, openApp }) => {
+    await app.signIn({ hasHistory: true });
+    await app.pressControl('Settings');
+    await app.pressControl('Export data');
+    const exportPath = await downloadExport(app);
+    const newApp = await openApp();
+    await newApp.signIn({ profile: { weightKg: 91 } });
+    // Reading stops after the first chunks, whose rows are then in the open transaction.
+    await newApp.page.evaluate(() => {
+        const { files } = window.devTools.adapters;
+        const { readBytes } = files;
+        files.readBytes = (path, offset, length) =>
+            offset < 1e6 ? readBytes(path, offset, length) : new Promise(() => {});
+    });
+    await newApp.pressControl('Settings');
+    await newApp.pressControl('Restore from an export');
+    await pickFile(newApp, 'Choose file', exportPath);
+    await expect(newApp.getControl('Restoring', 'progressbar')).toBeVisible();
+
+    await newApp.launch();
+
+    await expect(newApp.getControl('Pair ring')).toBeVisible();
+    const { rows } = await newApp.page.evaluate(() =>
+        window.devTools.getAccountContext().database.execute('SELECT weightKg FROM weight_entries'),
+    );
+    expect(rows).toEqual([{ weightKg: 91 }]);
+});
+
 test('deleting the account signs out and revokes its token', async ({ app, request }) => {
     const { token } = await app.signIn();
     await app.pressControl('Settings');

@@ -42,3 +42,16 @@ test('a ring out of range shows when it last synced', async ({ app }) => {
 
     await expect(app.getText(/Last synced/)).toBeVisible();
 });
+
+test('the launch after a kill completes the first sync', async ({ app }) => {
+    await app.signIn();
+    await app.pressControl('Pair ring');
+    await app.setDeviceState({ packetDelayMs: 60 });
+    await app.pressControl(/R02_4F1A/);
+    await expect(app.getText(/^\d\d\s%$/)).toBeVisible();
+
+    await app.launch();
+
+    await expect(app.getText(/Synced just now/)).toBeVisible();
+    await expect(app.getText(ADVICE)).toBeVisible();
+});

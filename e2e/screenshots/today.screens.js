@@ -27,4 +27,15 @@ test('Today without history', async ({ app }) => {
 
     await app.callService('dev/sampleData/recoveryNights.js', 'seedLowRecovery');
     await captureScreen(app, 'today/take-it-easy');
+    await app.callService('dev/sampleData/recoveryNights.js', 'seedMissingNight');
+    await captureScreen(app, 'today/no-night');
+});
+
+test('the error boundary', async ({ app }) => {
+    await app.signIn();
+    await app.page.evaluate(() =>
+        window.devTools.appContext.sessionStore.setState({ account: {} }),
+    );
+    await captureScreen(app, 'today/crashed');
+    await app.launch();
 });

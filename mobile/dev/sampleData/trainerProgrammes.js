@@ -1,9 +1,9 @@
 import { EXERCISES } from '../../src/content/exerciseLibrary';
-import { findProgramme } from '../../src/content/programmes';
 import { createProgrammeDraft } from '../../src/domain/programmes/programmeDraft';
 import { createDefaultTarget } from '../../src/domain/training/exercises';
 import { DAYS_PER_WEEK } from '../../src/domain/training/programme';
 import { saveProgrammeDraft } from '../../src/services/programmes/programmeDrafts';
+import { findProgramme } from './findProgramme';
 
 const SAMPLE_TITLES = {
     'fresh-start': 'Back to training',

@@ -1,6 +1,5 @@
 import { v4 as createUuid } from 'uuid';
 
-import { findProgramme } from '../../src/content/programmes';
 import { upsertEnrollments } from '../../src/database/enrollments';
 import { runTransaction } from '../../src/database/sql';
 import { upsertWorkoutLog } from '../../src/database/workoutLogs';
@@ -13,6 +12,7 @@ import { estimateMinutes, getWeekNumber, isLighterWeek } from '../../src/domain/
 import { proposeIncrease } from '../../src/domain/training/progression';
 import { HOUR_MS, MINUTE_MS, addDays, getToday } from '../../src/utils/dates';
 import { createRandom } from '../random';
+import { findProgramme } from './findProgramme';
 
 const FINISH_HOUR = 19;
 

@@ -25,8 +25,6 @@ export const PROGRAMMES = PROGRAMME_TEMPLATES.map(({ workouts, ...details }) => 
     days: Array.from({ length: details.weeks }, (_, index) => expandWeek(workouts, index)).flat(),
 }));
 
-export const findProgramme = (programmeId) => PROGRAMMES.find(({ id }) => id === programmeId);
-
 /** A null `goal` lists all. The free starter is listed under every goal. */
 export const listProgrammes = (goal) =>
     PROGRAMMES.filter(

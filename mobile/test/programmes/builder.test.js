@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { findProgramme } from '../../dev/sampleData/findProgramme';
 import { createDailyProgramme } from '../../dev/sampleData/trainerProgrammes';
-import { findProgramme } from '../../src/content/programmes';
 import { restartApp } from '../support/context';
 import { enterText, pressControl } from '../support/renderApp';
 import {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { syncRing } from '../../src/services/syncRing';
 import { DAY_MS, HOUR_MS, addDays } from '../../src/utils/dates';
 import { TODAY, createPairedContext, restartApp } from '../support/context';
-import { renderApp, setDeviceState } from '../support/renderApp';
+import { renderApp, runInAct, setDeviceState } from '../support/renderApp';
 import { createNightBatch, createStepBucket } from '../support/ringData';
 
 const createSyncedContext = async (lastNight) => {
@@ -81,4 +81,17 @@ test('turning Bluetooth on syncs without another tap', async () => {
     await setDeviceState(adapters, { isBluetoothOn: true });
 
     expect(await screen.findByText(/Synced just now/)).toBeOnTheScreen();
+});
+
+test('after a render error, the error boundary leads back to Today', async () => {
+    const { adapters, sessionStore } = await createMemberContext();
+    const { account } = sessionStore.getState();
+    await renderApp(adapters);
+    await runInAct(() => sessionStore.setState({ account: { ...account, displayName: null } }));
+    await runInAct(() => sessionStore.setState({ account }));
+    adapters.crashReporter.errors.splice(0);
+
+    await pressControl('Back to Ringside');
+
+    expect(await screen.findByRole('button', { name: 'Pair ring' })).toBeOnTheScreen();
 });

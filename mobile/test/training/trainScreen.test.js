@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { findProgramme } from '../../dev/sampleData/findProgramme';
 import { seedLowRecovery } from '../../dev/sampleData/recoveryNights';
-import { findProgramme } from '../../src/content/programmes';
 import { getActiveEnrollment } from '../../src/database/enrollments';
 import { pauseProgramme, startProgramme } from '../../src/services/training/enrollments';
 import { createMemberContext } from '../support/context';

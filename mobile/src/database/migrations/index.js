@@ -7,4 +7,12 @@ import { WEIGHT } from './006_weight';
 import { TRAINER_PROGRAMMES } from './007_trainerProgrammes';
 
 /** Append only: a migration's position is its schema version, and a released one never changes. */
-export const MIGRATIONS = [PROFILE_AND_RING, TRAINING, MEALS, CHAT, SHARING, WEIGHT, TRAINER_PROGRAMMES];
+export const MIGRATIONS = [
+    PROFILE_AND_RING,
+    TRAINING,
+    MEALS,
+    CHAT,
+    SHARING,
+    WEIGHT,
+    TRAINER_PROGRAMMES,
+];
