@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { syncRing } from '../../src/services/syncRing';
 import { DAY_MS, HOUR_MS, addDays } from '../../src/utils/dates';
-import { TODAY, createPairedContext, restartApp } from '../support/context';
-import { renderApp, runInAct, setDeviceState } from '../support/renderApp';
+import { TODAY, createMemberContext, createPairedContext, restartApp } from '../support/context';
+import { pressControl, renderApp, runInAct, setDeviceState } from '../support/renderApp';
 import { createNightBatch, createStepBucket } from '../support/ringData';
 
 const createSyncedContext = async (lastNight) => {
