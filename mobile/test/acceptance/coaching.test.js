@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { closeSession } from '../../src/services/session';
 import { LAST_WEEK, createSleepFields, listRequests } from '../support/coaching';
 import { createMemberContext, signInAccount } from '../support/context';
-import { pressControl, renderApp, runInAct } from '../support/renderApp';
+import { openTab, pressControl, renderApp, runInAct } from '../support/renderApp';
 
 const switchAccount = async (context, accountId) => {
     const account = context.adapters.server.accounts.find(({ id }) => id === accountId);
@@ -18,7 +18,7 @@ test('9: with 3 active connections, a fourth request is blocked with the limit m
     }
     adapters.server.addTrainer('Daniel Krüger');
     await renderApp(adapters);
-    await pressControl('Trainers');
+    await openTab('Trainers');
     await pressControl(/^Daniel Krüger/);
 
     await pressControl('Request coaching');
@@ -38,7 +38,7 @@ test("10: turning sleep sharing off removes sleep from the trainer's view", asyn
     expect(await screen.findByText('90% efficiency · 7 nights')).toBeOnTheScreen();
 
     await switchAccount(context, connection.memberId);
-    await pressControl('Trainers');
+    await openTab('Trainers');
     await pressControl(/^Your trainer Maya/);
     await pressControl(/Share settings/);
     await pressControl('Sleep', 'switch');

@@ -3,7 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { blockAccount } from '../../src/services/chat/connections';
 import { createConversation, getCachedConnection, renderMemberChat } from '../support/chat';
 import { listRequests } from '../support/coaching';
-import { enterText, pressControl, renderApp, runInAct, setDeviceState } from '../support/renderApp';
+import {
+    enterText,
+    openTab,
+    pressControl,
+    renderApp,
+    runInAct,
+    setDeviceState,
+} from '../support/renderApp';
 
 const selectMenuOption = async (label) => {
     const conversation = await createConversation();
@@ -58,7 +65,7 @@ test('blocking leaves the chat and removes it from the inbox', async () => {
     await selectMenuOption('Block Maya');
 
     await pressControl('Block');
-    await pressControl('Messages');
+    await openTab('Messages');
 
     expect(await screen.findByRole('button', { name: 'Find a trainer' })).toBeOnTheScreen();
 });

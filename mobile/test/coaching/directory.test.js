@@ -4,7 +4,14 @@ import ListScreen from '../../components/coaching/ListScreen';
 import { Refusal } from '../fakes/api/refusal';
 import { listRequests } from '../support/coaching';
 import { createMemberContext } from '../support/context';
-import { enterText, pressControl, renderApp, runInAct, setDeviceState } from '../support/renderApp';
+import {
+    enterText,
+    openTab,
+    pressControl,
+    renderApp,
+    runInAct,
+    setDeviceState,
+} from '../support/renderApp';
 
 const openDirectory = async (arrangeServer = () => {}, options) => {
     const { adapters, accountId } = await createMemberContext(options);
@@ -17,7 +24,7 @@ const openDirectory = async (arrangeServer = () => {}, options) => {
     });
     arrangeServer({ server, accountId, trainerId });
     await renderApp(adapters);
-    await pressControl('Trainers');
+    await openTab('Trainers');
     return { adapters, server, trainerId };
 };
 

@@ -8,7 +8,7 @@ import {
     storeDailySummaries,
 } from '../support/coaching';
 import { TODAY, createMemberContext } from '../support/context';
-import { pressControl, renderApp, setDeviceState } from '../support/renderApp';
+import { openTab, pressControl, renderApp, setDeviceState } from '../support/renderApp';
 
 const openShareSettings = async ({ isOnline = true } = {}) => {
     const context = await createMemberContext();
@@ -20,7 +20,7 @@ const openShareSettings = async ({ isOnline = true } = {}) => {
     await refreshConnections(context);
     adapters.deviceStore.setState({ isOnline });
     await renderApp(adapters);
-    await pressControl('Trainers');
+    await openTab('Trainers');
     await pressControl('Your trainer Maya Okafor, Sharing 1 of 4');
     await pressControl(/Share settings/);
     return {

@@ -5,7 +5,7 @@ import { loadTrainerProfile } from '../../src/services/coaching/trainerProfile';
 import { Refusal } from '../fakes/api/refusal';
 import { listRequests } from '../support/coaching';
 import { createTrainerContext, restartApp } from '../support/context';
-import { enterText, pressControl, renderApp } from '../support/renderApp';
+import { enterText, openTab, pressControl, renderApp } from '../support/renderApp';
 
 const EMPTY_PROFILE = {
     specialties: [],
@@ -26,7 +26,7 @@ const renderTrainerApp = async (profile) => {
 
 const openEditScreen = async (profile) => {
     const app = await renderTrainerApp(profile);
-    await pressControl('Profile');
+    await openTab('Profile');
     await pressControl('Edit profile');
     return app;
 };
@@ -105,7 +105,7 @@ test('the stored profile shows offline', async () => {
     context.adapters.deviceStore.setState({ isOnline: false });
     await renderApp(restartApp(context));
 
-    await pressControl('Profile');
+    await openTab('Profile');
 
     expect(await screen.findByText('Certified by NSCA')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createDailyProgramme } from '../../dev/sampleData/trainerProgrammes';
-import { enterText, pressControl, runInAct, setDeviceState } from '../support/renderApp';
-import { PROGRAMME, listSavedPayloads, openTab, renderTrainerProgrammes } from './support';
+import { enterText, openTab, pressControl, runInAct, setDeviceState } from '../support/renderApp';
+import { PROGRAMME, listSavedPayloads, renderTrainerProgrammes } from './support';
 
 const openClientList = async () => {
     await pressControl('Options for Spring block');

@@ -1,10 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { seedTrainerProgramme } from '../../dev/sampleData/trainerProgrammes';
 import { getTrainerProgramme, listTrainerProgrammes } from '../../src/database/trainerProgrammes';
 import { convertDraftToPayload } from '../../src/domain/programmes/programmeDraft';
 import { createConversation } from '../support/chat';
-import { renderApp, runInAct } from '../support/renderApp';
+import { openTab, renderApp } from '../support/renderApp';
 
 export const SQUAT = {
     exerciseId: 'back-squat',
@@ -24,11 +22,6 @@ export const PROGRAMME = {
         { dayIndex: 0, title: 'Legs and core', exercises: [SQUAT, PLANK] },
         { dayIndex: 16, title: 'Final test', exercises: [SQUAT] },
     ],
-};
-
-export const openTab = async (name) => {
-    const tabLabel = await screen.findByText(name);
-    await runInAct(() => fireEvent.press(tabLabel));
 };
 
 export const openProgrammesTab = async (adapters) => {

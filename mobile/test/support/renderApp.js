@@ -40,6 +40,9 @@ export const pressControl = async (name, role = 'button') => {
     });
 };
 
+/** React Navigation gives a tab the role 'button' on iOS. */
+export const openTab = (name) => pressControl(name, /^(tab|button)$/);
+
 export const enterText = async (label, text) => {
     const input = await screen.findByLabelText(label);
     await runInAct(() => {
