@@ -6,6 +6,7 @@ export const createFixedClock = (isoTime, timeZone = 'UTC') => {
     return {
         getTime: () => time.valueOf(),
         getUtcOffset: () => time.utcOffset(),
+        getUtcOffsetAt: () => time.utcOffset(),
         getTimeZone: () => timeZone,
         setTime: (newIsoTime) => {
             time = moment.parseZone(newIsoTime);

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { setNoticeEnabled } from '../../src/services/notices/notices';
 import { saveSettings } from '../../src/services/settings';
 import { pauseProgramme, startProgramme } from '../../src/services/training/enrollments';
+import { listWorkoutReminders } from '../../src/services/training/reminders';
 import { startTrainingTasks } from '../../src/services/training/trainingTasks';
 import { registerCleanup } from '../support/cleanup';
 import { TODAY, createMemberContext } from '../support/context';
@@ -67,4 +68,13 @@ test('choosing an hour and a minute in the time sheet reschedules the reminders'
 
     expect(screen.getByText("We'll remind you at 07:45 on training days.")).toBeOnTheScreen();
     expect(await listReminderTimes(context)).toEqual([Date.parse('2027-01-10T07:45+01:00')]);
+});
+
+test('a reminder after a clock change keeps its local time', async () => {
+    const context = await createEnrolledContext();
+    context.adapters.clock.getUtcOffsetAt = () => 60;
+
+    const [{ timestamp }] = await listWorkoutReminders(context);
+
+    expect(timestamp).toBe(Date.parse('2027-01-08T17:00:00+01:00'));
 });

@@ -11,6 +11,12 @@ export const DEFAULT_REMINDER_MINUTE = 17 * 60;
 
 const REMINDER_IDS = Array.from({ length: 6 }, (_, index) => `workoutReminder-${index}`);
 
+/** Uses the offset on `date`, which differs from today's across a clock change. */
+const getLocalTimestamp = (clock, date, minute) => {
+    const applyOffset = (utcOffset) => Date.parse(date) + (minute - utcOffset) * MINUTE_MS;
+    return applyOffset(clock.getUtcOffsetAt(applyOffset(clock.getUtcOffset())));
+};
+
 export const listWorkoutReminders = async ({ adapters: { clock }, database }) => {
     const [enrollment, draft, { workoutReminderMinute = DEFAULT_REMINDER_MINUTE }] =
         await Promise.all([
@@ -23,8 +29,7 @@ export const listWorkoutReminders = async ({ adapters: { clock }, database }) =>
         .filter(({ date }) => !(draft && date === today))
         .map(({ date }) => ({
             kind: 'workoutReminder',
-            timestamp:
-                Date.parse(date) + (workoutReminderMinute - clock.getUtcOffset()) * MINUTE_MS,
+            timestamp: getLocalTimestamp(clock, date, workoutReminderMinute),
             title: i18n.t('training.notices.reminder.title'),
             // A missed workout waits, and finishing one reschedules, so each names the current one.
             body: i18n.t('training.notices.reminder.body', {
