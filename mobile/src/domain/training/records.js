@@ -3,7 +3,7 @@ import { computeSum } from '../../utils/math';
 const RANKED_FIELDS = ['weightKg', 'reps', 'seconds'];
 
 /** Orders sets by weight, then reps, then seconds. A positive result means `first` is better. */
-export const compareSets = (first, second) =>
+const compareSets = (first, second) =>
     RANKED_FIELDS.map((field) => (first[field] ?? 0) - (second[field] ?? 0)).find(Boolean) ?? 0;
 
 export const findBestSet = (sets) =>

@@ -1,6 +1,6 @@
 import { Refusal } from './refusal';
 
-export const SIGN_IN_CODE = '123456';
+const SIGN_IN_CODE = '123456';
 
 export const createAccountRoutes = (server) => ({
     'POST /auth/code': () => {},
